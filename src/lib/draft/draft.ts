@@ -1,0 +1,118 @@
+/** A recipe while it is being written: every field is the text that the baker typed. */
+import { readDuration } from '../input/duration';
+import { readWeight, type WeightReading, type WeightUnit } from '../input/weight';
+import { writeDuration, writeLeeway, writeWeight } from '../input/write';
+import { guessKind, guessStepType } from '../recipe/guess';
+import { DEFAULT_STARTER_HYDRATION, leewayOf } from '../recipe/recipe';
+import type { Ingredient, IngredientKind, RecipeContent, Step, StepType } from '../recipe/types';
+
+export interface IngredientLine {
+  key: string;
+  name: string;
+  kind: IngredientKind;
+  /** Until the baker chooses, the kind follows the name. */
+  isChosen: boolean;
+  weight: string;
+  /** What `weight` stands for when we wrote it, so that rounding it for show changes nothing. */
+  exactGrams?: number;
+}
+
+export interface StepLine {
+  key: string;
+  title: string;
+  type: StepType;
+  /** Until the baker chooses, the type follows the title. */
+  isChosen: boolean;
+  duration: string;
+  leeway: string;
+  note: string;
+}
+
+export interface Draft {
+  name: string;
+  notes: string;
+  starterHydration: string;
+  ingredients: IngredientLine[];
+  steps: StepLine[];
+}
+
+let linesMade = 0;
+const newKey = (): string => `line${++linesMade}`;
+
+export function blankIngredient(kind: IngredientKind): IngredientLine {
+  return { key: newKey(), name: '', kind, isChosen: false, weight: '' };
+}
+
+export function blankStep(): StepLine {
+  const blanks = { title: '', duration: '', leeway: '', note: '' };
+  return { key: newKey(), type: 'active', isChosen: false, ...blanks };
+}
+
+export function blankDraft(): Draft {
+  return {
+    name: '',
+    notes: '',
+    starterHydration: `${DEFAULT_STARTER_HYDRATION}%`,
+    ingredients: (['flour', 'water', 'starter', 'salt'] as const).map(blankIngredient),
+    steps: [blankStep()],
+  };
+}
+
+export function ingredientLine(
+  { name, kind, grams }: Ingredient,
+  unit: WeightUnit,
+): IngredientLine {
+  const weight = writeWeight(grams, unit);
+  return { key: newKey(), name, kind, isChosen: true, weight, exactGrams: grams };
+}
+
+export function stepLine(step: Step): StepLine {
+  const leeway = leewayOf(step);
+  return {
+    key: newKey(),
+    title: step.title,
+    type: step.type,
+    isChosen: true,
+    duration: writeDuration(step.durationMin),
+    leeway: leeway ? writeLeeway(leeway) : '',
+    note: step.note,
+  };
+}
+
+export function draftOf(recipe: RecipeContent, unit: WeightUnit): Draft {
+  return {
+    name: recipe.name,
+    notes: recipe.notes,
+    starterHydration: `${recipe.starterHydration}%`,
+    ingredients: recipe.ingredients.map((ingredient) => ingredientLine(ingredient, unit)),
+    steps: recipe.steps.map(stepLine),
+  };
+}
+
+export function kindOf(line: IngredientLine): IngredientKind {
+  return line.isChosen ? line.kind : (guessKind(line.name) ?? line.kind);
+}
+
+export function typeOf(line: StepLine): StepType {
+  return line.isChosen ? line.type : (guessStepType(line.title) ?? line.type);
+}
+
+export function weightOf({ weight, exactGrams }: IngredientLine, unit: WeightUnit): WeightReading {
+  return exactGrams === undefined ? readWeight(weight, unit) : { ok: true, grams: exactGrams };
+}
+
+/** Rewrites a readable weight as it was understood: "1.2kg" becomes "1,200 g". */
+export function withTidyWeight(line: IngredientLine, unit: WeightUnit): IngredientLine {
+  const reading = weightOf(line, unit);
+  if (!reading.ok) return line;
+  return { ...line, weight: writeWeight(reading.grams, unit), exactGrams: reading.grams };
+}
+
+/** Rewrites a readable length as it was understood. A range's two ends move to the leeway. */
+export function withTidyDuration(line: StepLine): StepLine {
+  const reading = readDuration(line.duration);
+  if (!reading.ok) return line;
+  const range = leewayOf(reading);
+  const leeway = range ? writeLeeway(range) : line.leeway;
+  return { ...line, duration: writeDuration(reading.durationMin), leeway };
+}

@@ -1,0 +1,35 @@
+/** A draft's live totals. An unreadable amount makes a total unknown; it never counts as zero. */
+import { type Draft, kindOf, type StepLine, weightOf } from './draft';
+import type { Weighed } from '../formula/hydration';
+import { readDuration } from '../input/duration';
+import { readPercent } from '../input/percent';
+import type { WeightUnit } from '../input/weight';
+import { LIMITS } from '../recipe/limits';
+
+export interface Dough {
+  ingredients: Weighed[];
+  starterHydration: number;
+}
+
+export function doughOf(draft: Draft, unit: WeightUnit): Dough | null {
+  const starter = readPercent(draft.starterHydration, LIMITS.starterHydration);
+  if (!starter.ok) return null;
+
+  const ingredients: Weighed[] = [];
+  for (const line of draft.ingredients) {
+    const weight = weightOf(line, unit);
+    if (weight.ok) ingredients.push({ kind: kindOf(line), grams: weight.grams });
+    else if (weight.reason !== 'empty') return null;
+  }
+  return { ingredients, starterHydration: starter.percent };
+}
+
+export function minutesOf(steps: StepLine[]): number | null {
+  let total = 0;
+  for (const line of steps) {
+    const length = readDuration(line.duration);
+    if (length.ok) total += length.durationMin;
+    else if (length.reason !== 'empty') return null;
+  }
+  return total;
+}

@@ -1,0 +1,37 @@
+/** A cue is a moment in a bake that deserves a notice. */
+import { readyTime } from '../bake/steps';
+import type { Bake, BakeStep } from '../bake/types';
+import { MINUTE } from '../time';
+
+export const WARNING_MINUTES = 5;
+
+export interface Cue {
+  /** Holds the time, so a step that moves gets a new id and its old notice is known to be stale. */
+  id: string;
+  kind: 'warning' | 'start' | 'ready';
+  fireAt: number;
+  bake: Bake;
+  /** The step that is about to start or starting. For "ready", the last one. */
+  step: BakeStep;
+}
+
+function cue(kind: Cue['kind'], fireAt: number, bake: Bake, step: BakeStep): Cue {
+  return { id: `${bake.id}/${kind}/${step.position}/${fireAt}`, kind, fireAt, bake, step };
+}
+
+export function cuesOfStep(bake: Bake, step: BakeStep): Cue[] {
+  const start = cue('start', step.plannedStart, bake, step);
+  const warnAt = step.plannedStart - WARNING_MINUTES * MINUTE;
+  const previous = bake.steps[step.position - 1];
+  const hasRoom = !previous || warnAt > previous.plannedStart;
+  const isWarned = step.durationMin >= WARNING_MINUTES && hasRoom;
+  return isWarned ? [cue('warning', warnAt, bake, step), start] : [start];
+}
+
+/** Every cue of a bake as it now stands, past and to come, in time order. A pause has none. */
+export function cuesOf(bake: Bake): Cue[] {
+  const last = bake.steps.at(-1);
+  if (!last || bake.state === 'paused' || bake.state === 'cancelled') return [];
+  const ofSteps = bake.steps.flatMap((step) => cuesOfStep(bake, step));
+  return [...ofSteps, cue('ready', readyTime(bake), bake, last)];
+}
