@@ -1,0 +1,66 @@
+import { readyTime } from '@/lib/bake/steps';
+import type { Bake, BakeStep } from '@/lib/bake/types';
+import { cuesOfStep } from '@/lib/notices/cues';
+import { searchable } from '@/lib/search';
+import type { Sql, SqlValue } from '@/services/sql';
+
+import { putRows } from './rows';
+
+type BakeRow = Omit<Bake, 'recipeSnapshot' | 'steps'> & { recipeSnapshot: string };
+
+/** Stores a bake whole. It has a log exactly while it is finished. */
+export async function saveBake(sql: Sql, bake: Bake): Promise<void> {
+  const { steps, recipeSnapshot, ...fields } = bake;
+  await putRows(sql, 'bake', [{ ...fields, recipeSnapshot: JSON.stringify(recipeSnapshot) }]);
+  await putRows(
+    sql,
+    'bakeStep',
+    steps.map((step) => ({
+      ...step,
+      bakeId: bake.id,
+      notificationIds: JSON.stringify(
+        step.state === 'pending' ? cuesOfStep(bake, step).map((cue) => cue.id) : [],
+      ),
+    })),
+  );
+
+  if (bake.state === 'finished') {
+    await sql.run(
+      `INSERT INTO bakeLog (bakeId, recipeId, finishedAt, searchText) VALUES (?, ?, ?, ?)
+       ON CONFLICT DO NOTHING`,
+      [bake.id, bake.recipeId, readyTime(bake), searchable(recipeSnapshot.name)],
+    );
+  } else {
+    await sql.run('DELETE FROM bakeLog WHERE bakeId = ?', [bake.id]);
+  }
+}
+
+/** The bakes that are under way, and those that have finished and wait to be logged. */
+export function listOpenBakes(sql: Sql): Promise<Bake[]> {
+  return bakesWithIds(
+    sql,
+    `SELECT id FROM bake WHERE state IN ('scheduled', 'running', 'paused')
+     UNION ALL SELECT bakeId FROM bakeLog WHERE isWaiting`,
+  );
+}
+
+export async function findBake(sql: Sql, id: string): Promise<Bake | null> {
+  const [bake] = await bakesWithIds(sql, '?', [id]);
+  return bake ?? null;
+}
+
+async function bakesWithIds(sql: Sql, idsSql: string, values: SqlValue[] = []): Promise<Bake[]> {
+  const bakeRows = await sql.all<BakeRow>(`SELECT * FROM bake WHERE id IN (${idsSql})`, values);
+  const stepRows = await sql.all<BakeStep & { bakeId: string }>(
+    `SELECT bakeId, id, position, title, type, durationMin, plannedStart, plannedEnd, actualEnd, state
+     FROM bakeStep WHERE bakeId IN (${idsSql}) ORDER BY bakeId, position`,
+    values,
+  );
+
+  const bakes = new Map<string, Bake>();
+  for (const row of bakeRows) {
+    bakes.set(row.id, { ...row, recipeSnapshot: JSON.parse(row.recipeSnapshot), steps: [] });
+  }
+  for (const { bakeId, ...step } of stepRows) bakes.get(bakeId)?.steps.push(step);
+  return [...bakes.values()];
+}

@@ -1,0 +1,23 @@
+import { bake, bakes } from './bake';
+import { common, failure, tabs } from './common';
+import { editor, problem } from './editor';
+import { finish, history } from './log';
+import { notices } from './notices';
+import { recipe, recipes } from './recipe';
+import { schedule } from './schedule';
+
+export const en = {
+  bake,
+  bakes,
+  common,
+  editor,
+  failure,
+  finish,
+  history,
+  notices,
+  problem,
+  recipe,
+  recipes,
+  schedule,
+  tabs,
+};

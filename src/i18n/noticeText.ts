@@ -1,0 +1,32 @@
+import type { BakeStep } from '@/lib/bake/types';
+import { writeDuration } from '@/lib/input/write';
+import { type Cue, WARNING_MINUTES } from '@/lib/notices/cues';
+import { daysBetween, localTime } from '@/lib/time';
+
+import { t } from '.';
+import type { Format } from './format';
+
+/** What a lock screen shows: the recipe, what to do, for how long, and what comes next. */
+export function cueText(cue: Cue, format: Format): { title: string; body: string } {
+  return { title: cue.bake.recipeSnapshot.name, body: cueBody(cue, format) };
+}
+
+function cueBody({ kind, bake, step, fireAt }: Cue, format: Format): string {
+  const values = { step: step.title, length: writeDuration(step.durationMin) };
+  if (kind === 'ready') return t('notices.ready', values);
+  if (kind === 'warning') {
+    const time = format.clock(step.plannedStart);
+    return t('notices.warning', { ...values, minutes: WARNING_MINUTES, time });
+  }
+
+  const time = endTime(step, fireAt, format);
+  const next = bake.steps[step.position + 1];
+  const after = next ? t('notices.next', { step: next.title, time }) : t('notices.last', { time });
+  return `${t(`notices.start.${step.type}`, values)} ${after}`;
+}
+
+/** A notice is written days before it is read, so it names the weekday and never "tomorrow". */
+function endTime({ plannedEnd }: BakeStep, readAt: number, { clock, timeZone }: Format): string {
+  if (daysBetween(readAt, plannedEnd, timeZone) === 0) return clock(plannedEnd);
+  return `${localTime(plannedEnd, timeZone).toFormat('ccc')} ${clock(plannedEnd)}`;
+}

@@ -1,0 +1,56 @@
+import { createDatabase } from '@/data/database';
+import type { Services } from '@/services';
+
+import { createCrumbLog, type CrumbLog } from './crumbLog';
+import { createLaunch, type Launch } from './launch';
+import { createMessages, type Messages } from './messages';
+import { createNotices, type Notices } from './notices';
+import { createOpenBakes, type OpenBakes } from './openBakes';
+import { createPreferences, type Preferences } from './preferences';
+import { createRecipeBook, type RecipeBook } from './recipeBook';
+import { createStorage, type Storage } from './storage';
+import { createTicker, type Ticker } from './ticker';
+
+/** The whole app but its screens. It lives outside React, so it works with none mounted. */
+export interface App {
+  services: Services;
+  messages: Messages;
+  storage: Storage;
+  ticker: Ticker;
+  preferences: Preferences;
+  bakes: OpenBakes;
+  recipes: RecipeBook;
+  log: CrumbLog;
+  notices: Notices;
+  launch: Launch;
+  enterForeground(): Promise<void>;
+  leaveForeground(): void;
+}
+
+export function createApp(services: Services): App {
+  const messages = createMessages();
+  const storage = createStorage(createDatabase(services.connect), messages);
+  const ticker = createTicker(services.clock);
+  const preferences = createPreferences(storage);
+  const bakes = createOpenBakes(storage, ticker, services.newId);
+  const launch = createLaunch(async () => {
+    await preferences.load();
+    await bakes.load();
+  });
+  const core = { services, messages, storage, ticker, preferences, bakes, launch };
+  const notices = createNotices(core);
+
+  return {
+    ...core,
+    notices,
+    recipes: createRecipeBook(core),
+    log: createCrumbLog(storage, bakes),
+
+    async enterForeground() {
+      ticker.readPhone();
+      ticker.start();
+      if (await launch.open()) await notices.refresh();
+    },
+    leaveForeground: ticker.stop,
+  };
+}
