@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { corner, size, space } from '@/theme';
+
+import { haptics } from './haptics';
+import { Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { usePalette } from './usePalette';
+
+export interface ChipProps {
+  label: string;
+  'aria-label'?: string;
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, checked, onPress, ...rest }: ChipProps): ReactNode {
+  const palette = usePalette();
+  const colors = checked
+    ? { backgroundColor: palette.honey, borderColor: palette.outline }
+    : { backgroundColor: palette.card, borderColor: palette.line };
+  return (
+    <Touchable
+      aria-checked={checked}
+      onPress={() => {
+        haptics.select();
+        onPress();
+      }}
+      style={[styles.chip, colors]}
+      {...rest}
+    >
+      <Text variant="smallStrong" color={checked ? 'ink' : 'muted'} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Value[];
+  labelOf: (option: Value) => string;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few options, all in view. */
+export function Choice<Value extends string | number>(props: ChoiceProps<Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" aria-label={props.label}>
+      {props.options.map((option) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={props.labelOf(option)}
+          checked={option === props.value}
+          onPress={() => props.onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexGrow: 1,
+    minWidth: size.target,
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: corner.round,
+    borderWidth: size.outline,
+  },
+});

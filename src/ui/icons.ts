@@ -1,0 +1,78 @@
+// Each icon comes by its own path, because the package's index would bundle them all.
+import Amphora from 'lucide-react-native/icons/amphora';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Egg from 'lucide-react-native/icons/egg';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Grip from 'lucide-react-native/icons/grip';
+import Hand from 'lucide-react-native/icons/hand';
+import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
+import Minus from 'lucide-react-native/icons/minus';
+import Moon from 'lucide-react-native/icons/moon';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Search from 'lucide-react-native/icons/search';
+import Star from 'lucide-react-native/icons/star';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Wheat from 'lucide-react-native/icons/wheat';
+import X from 'lucide-react-native/icons/x';
+
+export const ICONS = {
+  add: Plus,
+  alert: CircleAlert,
+  back: ArrowLeft,
+  bellOff: BellOff,
+  book: BookOpen,
+  calendar: CalendarClock,
+  check: Check,
+  clock: Clock,
+  close: X,
+  collapse: ChevronUp,
+  copy: Copy,
+  down: ArrowDown,
+  droplet: Droplet,
+  edit: Pencil,
+  egg: Egg,
+  expand: ChevronDown,
+  forward: ChevronRight,
+  grains: Grip,
+  hand: Hand,
+  history: History,
+  hourglass: Hourglass,
+  info: Info,
+  jar: Amphora,
+  minus: Minus,
+  moon: Moon,
+  more: EllipsisVertical,
+  pause: Pause,
+  play: Play,
+  remove: Trash2,
+  repeat: Repeat,
+  search: Search,
+  star: Star,
+  timer: Timer,
+  undo: RotateCcw,
+  up: ArrowUp,
+  wheat: Wheat,
+};
+
+export type IconName = keyof typeof ICONS;
