@@ -1,0 +1,1 @@
+export { BakeList as default } from '@/components/bake/BakeList';

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { RecipeDetail } from '@/components/recipe/RecipeDetail';
+import { RouteRecipe } from '@/components/recipe/RouteRecipe';
+
+export default function RecipeRoute(): ReactNode {
+  return <RouteRecipe>{(recipe) => <RecipeDetail recipe={recipe} />}</RouteRecipe>;
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useBakeRule } from '@/hooks/useBakeRule';
+import { t } from '@/i18n';
+import { cancel } from '@/lib/bake/actions';
+import { Button } from '@/ui/Button';
+import { Confirm } from '@/ui/Dialog';
+
+export function CancelBake({ bakeId }: { bakeId: string }): ReactNode {
+  const apply = useBakeRule(bakeId);
+  const [isAsking, setAsking] = useState(false);
+
+  async function cancelBake(): Promise<void> {
+    if (await apply(cancel)) router.dismissTo('/bakes');
+  }
+
+  return (
+    <>
+      <Button look="danger" label={t('bake.cancel.open')} onPress={() => setAsking(true)} />
+      {isAsking && (
+        <Confirm
+          title={t('bake.cancel.title')}
+          body={t('bake.cancel.body')}
+          confirmLabel={t('bake.cancel.confirm')}
+          dismissLabel={t('bake.cancel.keep')}
+          onConfirm={cancelBake}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

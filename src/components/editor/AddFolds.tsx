@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+
+import { t } from '@/i18n';
+import { problemText } from '@/i18n/problemText';
+import { type DurationReading, readDuration } from '@/lib/input/duration';
+import { writeDuration } from '@/lib/input/write';
+import { FOLD_COUNTS, FOLD_MINUTES, foldSteps } from '@/lib/recipe/folds';
+import type { Step } from '@/lib/recipe/types';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { Field } from '@/ui/Field';
+import { Stepper } from '@/ui/Stepper';
+
+export interface AddFoldsProps {
+  onAdd: (steps: Step[]) => void;
+  onDismiss: () => void;
+}
+
+export function AddFolds({ onAdd, onDismiss }: AddFoldsProps): ReactNode {
+  const [count, setCount] = useState(4);
+  const [apart, setApart] = useState(writeDuration(30));
+  const reading = readDuration(apart);
+  const error = errorOf(reading);
+  const apartMin = reading.ok ? reading.durationMin : 0;
+  const titles = {
+    rest: t('editor.folds.restTitle'),
+    fold: (number: number): string => t('editor.folds.foldTitle', { number }),
+  };
+
+  return (
+    <Dialog
+      title={t('editor.folds.title')}
+      onDismiss={onDismiss}
+      action={
+        <Button
+          label={t('editor.folds.add', { count })}
+          disabled={error !== undefined}
+          onPress={() => onAdd(foldSteps({ count, apartMin }, titles))}
+        />
+      }
+    >
+      <Stepper
+        label={t('editor.folds.count')}
+        value={count}
+        bounds={FOLD_COUNTS}
+        onChange={setCount}
+      />
+      <Field
+        amount
+        label={t('editor.folds.apart')}
+        value={apart}
+        onChangeText={setApart}
+        error={error}
+        hint={t('editor.folds.hint', {
+          rest: writeDuration(apartMin - FOLD_MINUTES),
+          fold: writeDuration(FOLD_MINUTES),
+        })}
+      />
+    </Dialog>
+  );
+}
+
+function errorOf(apart: DurationReading): string | undefined {
+  if (!apart.ok) return problemText(`duration.${apart.reason}`);
+  if (apart.durationMin > FOLD_MINUTES) return undefined;
+  return t('editor.folds.tooClose', { fold: writeDuration(FOLD_MINUTES) });
+}

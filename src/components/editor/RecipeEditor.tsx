@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/hooks/useApp';
+import { useSettings } from '@/hooks/useSettings';
+import { t } from '@/i18n';
+import { problemText } from '@/i18n/problemText';
+import { blankDraft, draftOf } from '@/lib/draft/draft';
+import type { DraftFault } from '@/lib/draft/read';
+import type { Recipe, RecipeContent } from '@/lib/recipe/types';
+import { createEditor } from '@/state/editor';
+import { Button } from '@/ui/Button';
+import { haptics } from '@/ui/haptics';
+import { Row } from '@/ui/layout';
+
+import { DeleteRecipe } from './DeleteRecipe';
+import { EditorList, type EditorListHandle } from './EditorList';
+import { Totals } from './Totals';
+import { EditorContext } from './useEditor';
+import { Screen } from '../frame/Screen';
+import { useLeaveGuard } from '../frame/useLeaveGuard';
+
+export interface RecipeEditorProps {
+  /** The recipe to save over. Without it, saving makes a new one. */
+  original?: Recipe;
+  /** What the form opens with. */
+  start?: RecipeContent;
+}
+
+export function RecipeEditor({ original, start = original }: RecipeEditorProps): ReactNode {
+  const { recipes, messages } = useApp();
+  const { units } = useSettings();
+  const [editor] = useState(() =>
+    createEditor(start ? draftOf(start, units) : blankDraft(), units),
+  );
+  const guard = useLeaveGuard(useStore(editor.store, editor.hasChanges));
+  const list = useRef<EditorListHandle>(null);
+
+  function pointOut(fault: DraftFault): void {
+    const values = { number: fault.index + 1, problem: problemText(fault.problem) };
+    haptics.refuse();
+    messages.show(t(`editor.fault.${fault.part}`, values));
+    list.current?.scrollToFault(fault);
+  }
+
+  async function save(): Promise<void> {
+    Keyboard.dismiss();
+    messages.dismiss();
+    const { recipe, faults } = editor.submit();
+    if (faults[0]) pointOut(faults[0]);
+    const id = recipe && (await recipes.save(recipe, original));
+    if (!id) return;
+    haptics.success();
+    guard.release();
+    router.dismissTo(`/recipe/${id}`);
+  }
+
+  function leaveDeleted(): void {
+    guard.release();
+    router.dismissTo('/');
+  }
+
+  return (
+    <EditorContext value={editor}>
+      <Screen
+        task
+        title={original ? t('editor.editTitle') : t('recipes.new')}
+        footer={
+          <Row gap="lg">
+            <Totals />
+            <Button grow label={t('common.save')} onPress={save} />
+          </Row>
+        }
+      >
+        <EditorList ref={list}>
+          {original && <DeleteRecipe recipe={original} onDeleted={leaveDeleted} />}
+        </EditorList>
+        {guard.question}
+      </Screen>
+    </EditorContext>
+  );
+}

@@ -1,0 +1,104 @@
+import { memo, type ReactNode } from 'react';
+
+import { t } from '@/i18n';
+import { type StepLine, typeOf, withTidyDuration } from '@/lib/draft/draft';
+import { readStep } from '@/lib/draft/read';
+import { Input } from '@/ui/Field';
+import { haptics } from '@/ui/haptics';
+
+import { cellStyles, LineFrame } from './LineFrame';
+import { StepOptions } from './StepOptions';
+import { understoodAs } from './understoodAs';
+import { useEditor, useEditorState, useFieldErrors } from './useEditor';
+import { STEP_LOOK } from '../recipe/looks';
+
+export interface StepRowProps {
+  lineKey: string;
+  drag: () => void;
+}
+
+/** The list holds only keys, so that it isn't redrawn when a step changes. */
+export const StepRow = memo(function StepRow({ lineKey, drag }: StepRowProps): ReactNode {
+  const index = useEditorState(({ draft }) => draft.steps.findIndex(({ key }) => key === lineKey));
+  const line = useEditorState(({ draft }) => draft.steps.find(({ key }) => key === lineKey));
+  return line && <StepFields line={line} index={index} drag={drag} />;
+});
+
+interface StepFieldsProps {
+  line: StepLine;
+  index: number;
+  drag: () => void;
+}
+
+function StepFields({ line, index, drag }: StepFieldsProps): ReactNode {
+  const editor = useEditor();
+  const isNew = useEditorState((state) => state.newKey === line.key);
+  const { title, duration, leeway, note } = line;
+  const errors = useFieldErrors({ title, duration, leeway, note }, readStep(line).problems);
+  const { errorOf, setTyping } = errors;
+
+  const name = t('editor.step', { number: index + 1 });
+  const type = typeOf(line);
+
+  function switchType(): void {
+    haptics.select();
+    editor.changeStep(line.key, { type: type === 'rest' ? 'active' : 'rest', isChosen: true });
+  }
+
+  return (
+    <LineFrame
+      lineKey={line.key}
+      name={name}
+      badge={{
+        icon: STEP_LOOK[type].icon,
+        wash: STEP_LOOK[type].color,
+        label: t(`editor.type.${type}`),
+        onPress: switchType,
+      }}
+      onHold={drag}
+      errors={[errorOf('title'), errorOf('duration')]}
+      hint={hintOf(line)}
+      options={<StepOptions line={line} index={index} errors={errors} />}
+      needsOptions={Boolean(errorOf('leeway') ?? errorOf('note'))}
+    >
+      <Input
+        compact
+        label={t('editor.titleOf', { line: name })}
+        placeholder={t('editor.stepTitle')}
+        value={title}
+        invalid={Boolean(errorOf('title'))}
+        autoFocus={isNew}
+        onFocus={editor.settleCursor}
+        onChangeText={(text) => editor.changeStep(line.key, { title: text })}
+        style={cellStyles.name}
+      />
+      <Input
+        compact
+        amount
+        label={t('editor.lengthOf', { line: name })}
+        placeholder={t('editor.stepLength')}
+        value={duration}
+        invalid={Boolean(errorOf('duration'))}
+        onFocus={() => setTyping(true)}
+        onChangeText={(text) => editor.changeStep(line.key, { duration: text })}
+        onBlur={() => {
+          setTyping(false);
+          editor.tidy(line.key);
+        }}
+        style={cellStyles.amount}
+      />
+    </LineFrame>
+  );
+}
+
+/** What the row's two fields don't show: how its length was read, its leeway, and any note. */
+function hintOf(line: StepLine): string {
+  const { duration, leeway } = withTidyDuration(line);
+  return [
+    understoodAs(line.duration, duration),
+    typeOf(line) === 'rest' && leeway && t('recipe.leeway', { range: leeway }),
+    line.note.trim() && t('editor.hasNote'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,39 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { t } from '@/i18n';
+import { doughOf, minutesOf } from '@/lib/draft/totals';
+import { hydrationPercent } from '@/lib/formula/hydration';
+import { writeDuration, writePercent } from '@/lib/input/write';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+import { useEditor, useEditorState } from './useEditor';
+
+export function Totals(): ReactNode {
+  const { unit } = useEditor().options;
+  const hydration = useEditorState(({ draft }) => {
+    const dough = doughOf(draft, unit);
+    return dough && hydrationPercent(dough.ingredients, dough.starterHydration);
+  });
+  const steps = useEditorState(({ draft }) => draft.steps);
+  const minutes = useMemo(() => minutesOf(steps), [steps]);
+  return (
+    <>
+      <Total label={t('recipe.hydration')} value={writePercent(hydration)} />
+      <Total label={t('recipe.totalTime')} value={minutes ? writeDuration(minutes) : '—'} />
+    </>
+  );
+}
+
+function Total({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column gap="none" accessible aria-label={`${label}: ${value}`}>
+      <Text variant="figure" maxFontSizeMultiplier={1.2}>
+        {value}
+      </Text>
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { useFormat } from '@/hooks/useFormat';
+import { t } from '@/i18n';
+import { Callout } from '@/ui/Callout';
+
+import type { Plan } from './usePlan';
+
+export function StartPassed({ plan }: { plan: Plan }): ReactNode {
+  const format = useFormat();
+  const wayOut = {
+    label: t(`schedule.passed.${plan.anchor.mode}`, { time: format.moment(plan.earliest) }),
+    onPress: () => plan.setTime(null),
+  };
+  return (
+    <Callout
+      icon="alert"
+      wash="crust"
+      title={t('schedule.passed.title')}
+      body={t('schedule.passed.body', { time: format.moment(plan.span.start) })}
+      actions={[wayOut]}
+    />
+  );
+}

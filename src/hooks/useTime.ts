@@ -1,0 +1,10 @@
+import { useStore } from 'zustand';
+
+import { useApp } from './useApp';
+
+/** Something worked out from the time. The component redraws only when the result changes. */
+export function useTime<Result extends string | number | boolean>(
+  select: (now: number) => Result,
+): Result {
+  return useStore(useApp().ticker.store, ({ now }) => select(now));
+}
