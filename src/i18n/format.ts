@@ -17,7 +17,9 @@ export interface Format {
   day(time: number): string;
   /** "Tomorrow · Fri 8 Jan". */
   dayHeading(time: number): string;
-  /** To go inside a sentence: "14:30" today, "tomorrow 14:30", "Saturday 14:30". */
+  /** To go inside a sentence: "today 14:30", "Saturday 14:30". */
+  dayAndClock(time: number): string;
+  /** The same, but just "14:30" if it is today. */
   moment(time: number): string;
 }
 
@@ -45,6 +47,11 @@ export function createFormat(
     return days > 0 && days < 7 ? localTime(time, timeZone).toFormat('cccc') : date(time);
   }
 
+  function dayAndClock(time: number): string {
+    const days = daysAway(time);
+    return `${nearDay(days)?.toLowerCase() ?? farDay(time, days)} ${clock(time)}`;
+  }
+
   return {
     timeZone,
     clock24,
@@ -56,10 +63,7 @@ export function createFormat(
       return nearDay(days) ?? farDay(time, days);
     },
     dayHeading: (time) => [nearDay(daysAway(time)), date(time)].filter(Boolean).join(' · '),
-    moment(time) {
-      const days = daysAway(time);
-      if (days === 0) return clock(time);
-      return `${nearDay(days)?.toLowerCase() ?? farDay(time, days)} ${clock(time)}`;
-    },
+    dayAndClock,
+    moment: (time) => (daysAway(time) === 0 ? clock(time) : dayAndClock(time)),
   };
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -13,20 +14,22 @@ import {
 
 import { fonts, type Palette, palettes, textStyles } from '@/theme';
 
-import { usePalette } from './usePalette';
+import { PaletteContext } from './usePalette';
 
 /** Dresses Paper and the navigator in our tokens, and sets up gestures and the keyboard. */
 export function KitProvider({ children }: PropsWithChildren): ReactNode {
-  const palette = usePalette();
+  const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
   const paper = useMemo(() => paperTheme(palette), [palette]);
   const navigation = useMemo(() => navigationTheme(palette), [palette]);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <PaperProvider theme={paper}>
-          <ThemeProvider value={navigation}>{children}</ThemeProvider>
-          <StatusBar style="auto" />
-        </PaperProvider>
+        <PaletteContext value={palette}>
+          <PaperProvider theme={paper}>
+            <ThemeProvider value={navigation}>{children}</ThemeProvider>
+            <StatusBar style="auto" />
+          </PaperProvider>
+        </PaletteContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

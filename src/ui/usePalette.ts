@@ -1,7 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import { type Palette, palettes } from '@/theme';
 
+export const PaletteContext = createContext<Palette>(palettes.light);
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return useContext(PaletteContext);
 }

@@ -88,7 +88,7 @@ function ReadyToLog({ bake }: { bake: Bake }): ReactNode {
         </Text>
         <Text variant="cardTitle">{bake.recipeSnapshot.name}</Text>
         <Text variant="small" color="muted">
-          {t('bakes.finishedAt', { time: format.moment(readyTime(bake)) })}
+          {t('bakes.finishedAt', { time: format.dayAndClock(readyTime(bake)) })}
         </Text>
       </Column>
       <Row wrap>

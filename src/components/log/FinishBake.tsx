@@ -60,7 +60,7 @@ export function FinishBake({ bake, log: stored }: BakeRecord): ReactNode {
             <Column gap="none" grow>
               <Text variant="cardTitle">{bake.recipeSnapshot.name}</Text>
               <Text variant="small">
-                {t('bakes.finishedAt', { time: format.moment(stored.finishedAt) })}
+                {t('bakes.finishedAt', { time: format.dayAndClock(stored.finishedAt) })}
               </Text>
             </Column>
             <LoafDrawing width={88} />

@@ -28,7 +28,10 @@ export function Preview({ steps, span }: { steps: Step[]; span: Interval }): Rea
         <Callout
           icon="moon"
           title={t('schedule.night.title', { count: atNight.length })}
-          body={t('schedule.night.first', { step: first.title, time: format.moment(first.start) })}
+          body={t('schedule.night.first', {
+            step: first.title,
+            time: format.dayAndClock(first.start),
+          })}
         />
       )}
       <ClockChange span={span} />

@@ -9,7 +9,7 @@ import type { Plan } from './usePlan';
 export function StartPassed({ plan }: { plan: Plan }): ReactNode {
   const format = useFormat();
   const wayOut = {
-    label: t(`schedule.passed.${plan.anchor.mode}`, { time: format.moment(plan.earliest) }),
+    label: t(`schedule.passed.${plan.anchor.mode}`, { time: format.dayAndClock(plan.earliest) }),
     onPress: () => plan.setTime(null),
   };
   return (
@@ -17,7 +17,7 @@ export function StartPassed({ plan }: { plan: Plan }): ReactNode {
       icon="alert"
       wash="crust"
       title={t('schedule.passed.title')}
-      body={t('schedule.passed.body', { time: format.moment(plan.span.start) })}
+      body={t('schedule.passed.body', { time: format.dayAndClock(plan.span.start) })}
       actions={[wayOut]}
     />
   );

@@ -30,7 +30,7 @@ export function TimeBlock({ plan }: { plan: Plan }): ReactNode {
   return (
     <Block fill="mint">
       <Sticker
-        aria-label={t('schedule.changeTime', { mode: title, time: format.moment(anchorTime) })}
+        aria-label={t('schedule.changeTime', { mode: title, time: format.dayAndClock(anchorTime) })}
         fill="card"
         shadow="shadow"
         radius={corner.button}
@@ -56,7 +56,7 @@ export function TimeBlock({ plan }: { plan: Plan }): ReactNode {
       </Sticker>
       <Text variant="smallStrong">
         {t(`schedule.otherEnd.${mode}`, {
-          time: format.moment(mode === 'startAt' ? end : start),
+          time: format.dayAndClock(mode === 'startAt' ? end : start),
           length: writeDuration((end - start) / MINUTE),
         })}
       </Text>

@@ -75,7 +75,7 @@ export const problem = {
   },
   duration: {
     empty: 'Enter a length.',
-    noLength: 'That isn’t a length of time. Try 45 min, 1h30 or 4–6 h.',
+    noLength: 'That isn’t a length. Try 45 min, 1h30 or 4–6 h.',
     partOfMinute: 'That is part of a minute. If you meant hours, add “h”.',
     backward: 'That range runs backward. Put the shorter time first.',
     outOfRange: 'A step takes from 1 min to {{longestStep}}.',
