@@ -1,0 +1,65 @@
+import { contentOf } from '@/lib/recipe/recipe';
+import { createApp } from '@/state/app';
+
+import { FakeDisk } from './FakeDisk';
+import { FakeNotifier } from './FakeNotifier';
+import { at, idSource, loaf } from '../support/builders';
+
+const { setImmediate } = jest.requireActual('node:timers');
+
+/** Lets all the work that is under way finish. */
+export const idle = () => new Promise((resolve) => setImmediate(resolve));
+
+/** A phone with the app's real state on it. It is Monday 09:00 until a test moves the clock. */
+export class FakePhone {
+  now = at('09:00');
+  timeZone = 'UTC';
+  uses24Hours = true;
+  disk = new FakeDisk();
+  notifier = new FakeNotifier(() => this.now);
+  newId = idSource();
+  app;
+
+  /** Starts the app's process, with nothing in memory. */
+  boot(services = {}) {
+    this.app?.leaveForeground();
+    this.app = createApp({
+      connect: this.disk.connect,
+      newId: this.newId,
+      clock: {
+        now: () => this.now,
+        timeZone: () => this.timeZone,
+        uses24Hours: () => this.uses24Hours,
+      },
+      notifier: this.notifier,
+      ...services,
+    });
+    return this.app;
+  }
+
+  /** Opens the app without its screens, and puts the phone down again. */
+  async visit(app = this.app ?? this.boot()) {
+    await app.enterForeground();
+    await idle();
+    app.leaveForeground();
+    return app;
+  }
+
+  async addRecipe(changes = {}) {
+    const app = this.app ?? (await this.visit());
+    return app.recipes.save(loaf(changes));
+  }
+
+  async addBake(recipeId, anchor = { mode: 'startAt', anchorTime: this.now }) {
+    const recipeSnapshot = contentOf(await this.app.recipes.one(recipeId).queryFn());
+    const bakeId = await this.app.bakes.schedule({ recipeId, recipeSnapshot, ...anchor });
+    await idle();
+    return bakeId;
+  }
+
+  /** Moves the clock on, delivering notices as they fall due. */
+  async pass(minutes) {
+    this.now += minutes * 60_000;
+    await this.notifier.deliverDue();
+  }
+}
