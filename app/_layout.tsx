@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { FailureScreen } from '@/components/frame/Failure';
+import { OpenTappedBake } from '@/components/notices/OpenTappedBake';
 import { LaunchGate } from '@/components/root/LaunchGate';
 import { t } from '@/i18n';
 import { KitProvider } from '@/ui/KitProvider';
@@ -31,6 +32,7 @@ export default function RootLayout(): ReactNode {
             <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
           ))}
         </Stack>
+        <OpenTappedBake />
       </LaunchGate>
     </KitProvider>
   );

@@ -116,13 +116,13 @@ it('check 8: tapping a step shows its length, its offset and the time to the end
 });
 
 it('check 11: without permission there is a banner, and the countdown still runs', async () => {
-  phone.notifier.setPermission('denied');
+  phone.notifier.permission = 'denied';
   await openRunningBake();
 
   await wait(1);
 
   expect(screen.getByText('Notifications are off')).toBeVisible();
-  expect(button('Open system settings')).toBeVisible();
+  expect(button('Turn on in system settings')).toBeVisible();
   expect(countdown()).toHaveTextContent('29:00');
 });
 

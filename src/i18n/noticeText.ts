@@ -1,4 +1,5 @@
-import type { BakeStep } from '@/lib/bake/types';
+import { currentStep } from '@/lib/bake/steps';
+import type { Bake, BakeStep } from '@/lib/bake/types';
 import { writeDuration } from '@/lib/input/write';
 import { type Cue, WARNING_MINUTES } from '@/lib/notices/cues';
 import { daysBetween, localTime } from '@/lib/time';
@@ -6,17 +7,37 @@ import { daysBetween, localTime } from '@/lib/time';
 import { t } from '.';
 import type { Format } from './format';
 
+interface NoticeText {
+  title: string;
+  body: string;
+}
+
 /** What a lock screen shows: the recipe, what to do, for how long, and what comes next. */
-export function cueText(cue: Cue, format: Format): { title: string; body: string } {
+export function cueText(cue: Cue, format: Format): NoticeText {
   return { title: cue.bake.recipeSnapshot.name, body: cueBody(cue, format) };
+}
+
+export function countdownText(bake: Bake, { title: step, position }: BakeStep): NoticeText {
+  const next = bake.steps[position + 1]?.title;
+  const body = next
+    ? t('notices.countdown.next', { step, next })
+    : t('notices.countdown.last', { step });
+  return { title: bake.recipeSnapshot.name, body };
+}
+
+/** Where a bake stands after a notice's button has changed it. */
+export function answerText(bake: Bake, { clock }: Format): string {
+  const step = currentStep(bake);
+  if (!step) return t('notices.answer.scheduled', { time: clock(bake.startTime) });
+  return t('notices.answer.running', { step: step.title, time: clock(step.plannedEnd) });
 }
 
 function cueBody({ kind, bake, step, fireAt }: Cue, format: Format): string {
   const values = { step: step.title, length: writeDuration(step.durationMin) };
   if (kind === 'ready') return t('notices.ready', values);
-  if (kind === 'warning') {
+  if (kind !== 'start') {
     const time = format.clock(step.plannedStart);
-    return t('notices.warning', { ...values, minutes: WARNING_MINUTES, time });
+    return t(`notices.${kind}`, { ...values, minutes: WARNING_MINUTES, time });
   }
 
   const time = endTime(step, fireAt, format);

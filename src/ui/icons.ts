@@ -4,6 +4,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
@@ -30,6 +31,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -40,6 +42,7 @@ export const ICONS = {
   add: Plus,
   alert: CircleAlert,
   back: ArrowLeft,
+  bell: BellRing,
   bellOff: BellOff,
   book: BookOpen,
   calendar: CalendarClock,
@@ -68,6 +71,7 @@ export const ICONS = {
   remove: Trash2,
   repeat: Repeat,
   search: Search,
+  settings: Settings,
   star: Star,
   timer: Timer,
   undo: RotateCcw,

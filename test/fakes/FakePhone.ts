@@ -18,10 +18,11 @@ export class FakePhone {
   disk = new FakeDisk();
   notifier = new FakeNotifier(() => this.now);
   newId = idSource();
+  TimePicker;
   app;
 
   /** Starts the app's process, with nothing in memory. */
-  boot(services = {}) {
+  boot() {
     this.app?.leaveForeground();
     this.app = createApp({
       connect: this.disk.connect,
@@ -32,7 +33,7 @@ export class FakePhone {
         uses24Hours: () => this.uses24Hours,
       },
       notifier: this.notifier,
-      ...services,
+      TimePicker: this.TimePicker,
     });
     return this.app;
   }
@@ -55,6 +56,11 @@ export class FakePhone {
     const bakeId = await this.app.bakes.schedule({ recipeId, recipeSnapshot, ...anchor });
     await idle();
     return bakeId;
+  }
+
+  async apply(bakeId, rule) {
+    await this.app.bakes.apply(bakeId, rule);
+    await idle();
   }
 
   /** Moves the clock on, delivering notices as they fall due. */

@@ -17,6 +17,7 @@ let appStateListeners;
 beforeEach(() => {
   jest.useFakeTimers();
   phone = new FakePhone();
+  phone.TimePicker = DeviceTimePicker;
   appStateListeners = new Set();
   AppState.addEventListener = (_event, listener) => {
     appStateListeners.add(listener);
@@ -43,8 +44,12 @@ export async function meanwhile(happening) {
 }
 
 export async function openApp(initialUrl = '/') {
-  const app = phone.boot({ TimePicker: DeviceTimePicker });
-  const wrapper = ({ children }) => <AppProvider app={app}>{children}</AppProvider>;
+  phone.boot();
+  await showScreens(initialUrl);
+}
+
+export async function showScreens(initialUrl) {
+  const wrapper = ({ children }) => <AppProvider app={phone.app}>{children}</AppProvider>;
   renderRouter('./app', { initialUrl, wrapper });
   await settle();
 }

@@ -40,6 +40,7 @@ export const common = {
 export const tabs = {
   recipes: 'Recipes',
   bakes: 'Active bakes',
+  settings: 'Settings',
 } as const;
 
 export const failure = {

@@ -5,6 +5,7 @@ import { finish, history } from './log';
 import { notices } from './notices';
 import { recipe, recipes } from './recipe';
 import { schedule } from './schedule';
+import { settings } from './settings';
 
 export const en = {
   bake,
@@ -19,5 +20,6 @@ export const en = {
   recipe,
   recipes,
   schedule,
+  settings,
   tabs,
 };

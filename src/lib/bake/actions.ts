@@ -14,10 +14,18 @@ export interface StepRef {
 
 export const NOT_READY_MINUTES = 15;
 
-export function startNow(stored: Bake, now: number): Bake {
+function moveStart(stored: Bake, startTime: number, now: number): Bake {
   const bake = catchUp(stored, now);
   if (bake.state !== 'scheduled') return bake;
-  return catchUp({ ...bake, startTime: now, steps: pendingFrom(now, bake.steps) }, now);
+  return catchUp({ ...bake, startTime, steps: pendingFrom(startTime, bake.steps) }, now);
+}
+
+export function startNow(stored: Bake, now: number): Bake {
+  return moveStart(stored, now, now);
+}
+
+export function postpone(stored: Bake, minutes: number, now: number): Bake {
+  return moveStart(stored, stored.startTime + minutes * MINUTE, now);
 }
 
 export function extendStep(

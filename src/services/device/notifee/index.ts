@@ -1,52 +1,48 @@
-import notifee, {
-  AlarmType,
-  AndroidImportance,
-  AuthorizationStatus,
-  type NotificationSettings,
-  TriggerType,
-} from '@notifee/react-native';
-import { Linking } from 'react-native';
+/** The only folder that knows Notifee. */
+import notifee from '@notifee/react-native';
+import { Platform } from 'react-native';
 
-import { t } from '@/i18n';
-
-import type { Notifier, Permission } from '../../notifier';
-
-function permissionOf({ authorizationStatus }: NotificationSettings): Permission {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
-}
+import { allowsExactAlarms, openSettings, permissionOf, runChecks } from './checks';
+import { listen } from './events';
+import { CATEGORIES, CHANNELS, noticePayload, trigger } from './payloads';
+import { arrangeShade, idsOf, showing } from './shade';
+import type { Notifier } from '../../notifier';
 
 export function createNotifeeNotifier(): Notifier {
-  const getPermission = async (): Promise<Permission> =>
-    permissionOf(await notifee.getNotificationSettings());
+  let isPrepared = false;
+
+  /** Each of these calls does nothing on the other platform. */
+  async function prepare(): Promise<void> {
+    if (isPrepared) return;
+    await notifee.createChannels(CHANNELS);
+    await notifee.setNotificationCategories(CATEGORIES);
+    isPrepared = true;
+  }
 
   return {
-    async schedule({ id, fireAt, title, body, groupId }) {
-      if ((await getPermission()) === 'denied') return;
-      const channelId = await notifee.createChannel({
-        id: 'steps',
-        name: t('notices.channels.steps'),
-        importance: AndroidImportance.HIGH,
-        sound: 'default',
-      });
+    // iOS drops the oldest beyond 64. Notifee documents 50 for Android.
+    capacity: Platform.OS === 'ios' ? 64 : 50,
+
+    async schedule(notice) {
+      const settings = await notifee.getNotificationSettings();
+      if (permissionOf(settings) === 'denied') return;
+      await prepare();
       await notifee.createTriggerNotification(
-        {
-          id,
-          title,
-          body,
-          ios: { threadId: groupId, sound: 'default' },
-          android: { channelId, groupId, pressAction: { id: 'default' } },
-        },
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: fireAt,
-          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-        },
+        noticePayload(notice),
+        trigger(notice.fireAt, allowsExactAlarms(settings)),
       );
+    },
+    async arrangeShade(countdowns) {
+      await prepare();
+      await arrangeShade(countdowns);
     },
     cancel: (ids) => notifee.cancelAllNotifications(ids),
     pendingIds: () => notifee.getTriggerNotificationIds(),
+    deliveredIds: async () => idsOf(await showing('notice')),
     requestPermission: async () => permissionOf(await notifee.requestPermission()),
-    getPermission,
-    openSettings: () => Linking.openSettings(),
+    getPermission: async () => permissionOf(await notifee.getNotificationSettings()),
+    runChecks,
+    openSettings,
+    listen,
   };
 }

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { useSettings } from '@/hooks/useSettings';
+import { t } from '@/i18n';
+import { Scroll } from '@/ui/Scroll';
+
+import { ReminderCheck, ReminderSwitches } from './Reminders';
+import { TabScreen } from '../frame/TabScreen';
+import { useSeriousObstacle } from '../notices/NoticeTrouble';
+
+export function SettingsList(): ReactNode {
+  const { notifyStepStart, notifyWarning } = useSettings();
+  const health = useSeriousObstacle() ? 'trouble' : 'on';
+  return (
+    <TabScreen
+      status={t(`settings.status.${notifyStepStart || notifyWarning ? health : 'off'}`)}
+      title={t('tabs.settings')}
+    >
+      <Scroll>
+        <ReminderSwitches />
+        <ReminderCheck />
+      </Scroll>
+    </TabScreen>
+  );
+}
