@@ -3,6 +3,8 @@ const path = require('node:path');
 const asset = (name) => path.join(__dirname, 'assets', name);
 const notifeeFolder = path.dirname(require.resolve('@notifee/react-native/package.json'));
 
+const permissions = (...names) => names.map((name) => `android.permission.${name}`);
+
 const APP_ID = 'app.loafclock';
 const HONEY = '#FFC857';
 
@@ -19,9 +21,24 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
+    permissions: permissions(
+      'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ),
+    // Libraries ask for these, for features that we don't use.
+    blockedPermissions: permissions(
+      'FOREGROUND_SERVICE',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ),
     adaptiveIcon: {
       backgroundColor: HONEY,
       foregroundImage: asset('icon-foreground.png'),
@@ -33,6 +50,8 @@ module.exports = {
     'expo-font',
     'expo-localization',
     'expo-sqlite',
+    './plugins/withAlarmsAfterUpdate',
+    './plugins/withAndroidResources',
     [
       'expo-splash-screen',
       {
