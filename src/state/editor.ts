@@ -13,7 +13,10 @@ import {
 } from '@/lib/draft/draft';
 import { type DraftReading, readDraft, type ReadOptions } from '@/lib/draft/read';
 import type { WeightUnit } from '@/lib/input/weight';
+import { LIMITS } from '@/lib/recipe/limits';
 import type { Step } from '@/lib/recipe/types';
+
+import type { Messages } from './messages';
 
 export interface EditorState {
   draft: Draft;
@@ -21,8 +24,8 @@ export interface EditorState {
   hasTriedSaving: boolean;
   /** The line whose further options are showing. */
   openKey: string | null;
-  /** The line just added, which takes the cursor. */
-  newKey: string | null;
+  /** A line that is to take the cursor. */
+  cursorKey: string | null;
 }
 
 /** One recipe being written. Each row watches only its own line, so a keystroke redraws one row. */
@@ -36,29 +39,55 @@ export interface Editor {
   /** Rewrites a line's amount as it was understood. */
   tidy(key: string): void;
   addIngredient(): void;
-  addStep(): void;
-  appendSteps(steps: Step[]): void;
+  addStep(index: number): void;
+  insertSteps(index: number, steps: Step[]): void;
   moveStep(from: number, to: number): void;
   remove(key: string): void;
   showOptions(key: string | null): void;
-  /** The new line has the cursor, and shouldn't take it again when it scrolls back into view. */
+  /** The return key: on to the next line, or to a new step after the last. */
+  moveCursorPast(key: string): void;
+  /** The line has the cursor now, and shouldn't take it again when it scrolls back into view. */
   settleCursor(): void;
   submit(): DraftReading;
 }
 
-export function createEditor(initial: Draft, unit: WeightUnit): Editor {
+export function createEditor(initial: Draft, unit: WeightUnit, messages: Messages): Editor {
   const store = createStore<EditorState>(() => ({
     draft: initial,
     hasTriedSaving: false,
     openKey: null,
-    newKey: null,
+    cursorKey: null,
   }));
   const options: ReadOptions = { unit, nameOfKind: (kind) => t(`recipe.kind.${kind}`) };
   const asOpened = JSON.stringify(initial);
   const draft = (): Draft => store.getState().draft;
 
-  function change(changes: Partial<Draft>, newKey: string | null = null): void {
-    store.setState({ draft: { ...draft(), ...changes }, newKey });
+  function change(changes: Partial<Draft>): void {
+    store.setState({ draft: { ...draft(), ...changes } });
+  }
+
+  function insertLines(index: number, lines: StepLine[]): void {
+    const steps = [...draft().steps];
+    steps.splice(index, 0, ...lines);
+    if (steps.length > LIMITS.steps)
+      return messages.show(t('editor.tooManySteps', { most: LIMITS.steps }));
+    change({ steps });
+    store.setState({ openKey: null });
+  }
+
+  function addStep(index: number): void {
+    const line = blankStep();
+    insertLines(index, [line]);
+    store.setState({ cursorKey: line.key });
+  }
+
+  function addIngredient(): void {
+    if (draft().ingredients.length >= LIMITS.ingredients) {
+      return messages.show(t('editor.tooManyIngredients', { most: LIMITS.ingredients }));
+    }
+    const line = blankIngredient('other');
+    change({ ingredients: [...draft().ingredients, line] });
+    store.setState({ cursorKey: line.key });
   }
 
   return {
@@ -74,15 +103,9 @@ export function createEditor(initial: Draft, unit: WeightUnit): Editor {
         ingredients: updated(draft().ingredients, key, (line) => withTidyWeight(line, unit)),
         steps: updated(draft().steps, key, withTidyDuration),
       }),
-    addIngredient() {
-      const line = blankIngredient('other');
-      change({ ingredients: [...draft().ingredients, line] }, line.key);
-    },
-    addStep() {
-      const line = blankStep();
-      change({ steps: [...draft().steps, line] }, line.key);
-    },
-    appendSteps: (steps) => change({ steps: [...draft().steps, ...steps.map(stepLine)] }),
+    addIngredient,
+    addStep,
+    insertSteps: (index, steps) => insertLines(index, steps.map(stepLine)),
     moveStep(from, to) {
       const steps = [...draft().steps];
       steps.splice(to, 0, ...steps.splice(from, 1));
@@ -94,7 +117,13 @@ export function createEditor(initial: Draft, unit: WeightUnit): Editor {
         steps: draft().steps.filter((line) => line.key !== key),
       }),
     showOptions: (openKey) => store.setState({ openKey }),
-    settleCursor: () => store.setState({ newKey: null }),
+    moveCursorPast(key) {
+      const lines = [...draft().ingredients, ...draft().steps];
+      const next = lines[lines.findIndex((line) => line.key === key) + 1];
+      if (next) store.setState({ cursorKey: next.key });
+      else addStep(draft().steps.length);
+    },
+    settleCursor: () => store.setState({ cursorKey: null }),
     submit() {
       store.setState({ hasTriedSaving: true });
       return readDraft(draft(), options);
@@ -102,10 +131,12 @@ export function createEditor(initial: Draft, unit: WeightUnit): Editor {
   };
 }
 
+/** Gives back the same list if the line isn't in it, so that its rows aren't redrawn. */
 function updated<Line extends { key: string }>(
   lines: Line[],
   key: string,
   changesTo: (line: Line) => Partial<NoInfer<Line>>,
 ): Line[] {
+  if (!lines.some((line) => line.key === key)) return lines;
   return lines.map((line) => (line.key === key ? { ...line, ...changesTo(line) } : line));
 }

@@ -50,6 +50,11 @@ export function Button(props: ButtonProps): ReactNode {
   );
 }
 
+/** One of a row of lesser actions. */
+export function SmallButton(props: ButtonProps): ReactNode {
+  return <Button look="quiet" height="target" grow {...props} />;
+}
+
 export interface IconButtonProps extends Pick<StickerProps, 'onPress' | 'repeatable' | 'disabled'> {
   icon: IconName;
   label: string;

@@ -43,7 +43,7 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly Value[];
   labelOf: (option: Value) => string;
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useContext, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { corner, fonts, size, space } from '@/theme';
@@ -17,6 +17,7 @@ const AMOUNT_KEYBOARD: TextInputProps = {
 };
 
 export interface InputProps extends TextInputProps {
+  ref?: RefObject<TextInput | null>;
   label: string;
   /** Takes a number, perhaps with a unit. */
   amount?: boolean;
@@ -27,9 +28,10 @@ export interface InputProps extends TextInputProps {
 
 /** A text box whose label is for screen readers only. */
 export function Input(props: InputProps): ReactNode {
-  const { label, amount, compact, invalid, style, onFocus, onBlur, ...rest } = props;
+  const { ref, label, amount, compact, invalid, style, onFocus, onBlur, ...rest } = props;
   const palette = usePalette();
-  const input = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const input = ref ?? ownRef;
   const setFieldInUse = useContext(FieldInUseContext);
   const [isFocused, setFocused] = useState(false);
 

@@ -12,6 +12,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -59,6 +60,7 @@ export const ICONS = {
   forward: ChevronRight,
   grains: Grip,
   hand: Hand,
+  help: CircleQuestionMark,
   history: History,
   hourglass: Hourglass,
   info: Info,

@@ -10,6 +10,7 @@ import {
   openRecipe,
   phone,
   screen,
+  settle,
   tap,
   type,
 } from '../support/screens';
@@ -91,6 +92,47 @@ it('guesses a kind from the name until the baker chooses one', async () => {
   type('Ingredient 2 name', 'Rye flour, to dust');
 
   expect(button('Ingredient 2: Other')).toBeVisible();
+});
+
+it('asks for the kind of an unknown ingredient rather than count it as its row’s', async () => {
+  await openApp('/recipe/new');
+
+  type('Ingredient 1 weight', '400');
+  type('Ingredient 2 name', 'Red Fife');
+  type('Ingredient 2 weight', '100');
+
+  expect(screen.getByText('Choose its kind, so that hydration is right.')).toBeVisible();
+  expect(screen.getByLabelText('Hydration: —')).toBeVisible();
+});
+
+it('forgets a mistyped range when the length is corrected', async () => {
+  await edit();
+
+  type('Step 2 length', '4-6');
+  type('Step 2 length', '5h');
+  await tap('Save');
+
+  expect(storedSteps()[1]).toMatchObject({ durationMin: 300, shortestMin: null });
+});
+
+it('starts a new step from the return key on the last one', async () => {
+  await edit();
+
+  fireEvent(field('Step 3 length'), 'submitEditing');
+  await settle();
+
+  expect(field('Step 4 title')).toHaveDisplayValue('');
+});
+
+it('adds folds in the middle of a recipe', async () => {
+  await edit();
+
+  await tap('Step 1 options');
+  await tap('Folds below');
+  await tap('Add 4 folds');
+  await tap('Save');
+
+  expect(storedTitles().slice(-3)).toEqual(['Fold 4', 'Bulk rise', 'Bake']);
 });
 
 it('reorders steps by dragging', async () => {

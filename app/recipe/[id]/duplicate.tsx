@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 import { RecipeEditor } from '@/components/editor/RecipeEditor';
 import { RouteRecipe } from '@/components/recipe/RouteRecipe';
 import { t } from '@/i18n';
+import { LIMITS } from '@/lib/recipe/limits';
+
+function nameOfCopy(name: string): string {
+  const marked = t('recipe.copyName', { name });
+  return marked.length <= LIMITS.nameLength ? marked : name;
+}
 
 export default function DuplicateRecipeRoute(): ReactNode {
   return (
     <RouteRecipe task>
-      {(recipe) => (
-        <RecipeEditor start={{ ...recipe, name: t('recipe.copyName', { name: recipe.name }) }} />
-      )}
+      {(recipe) => <RecipeEditor start={{ ...recipe, name: nameOfCopy(recipe.name) }} />}
     </RouteRecipe>
   );
 }

@@ -4,28 +4,49 @@ import { t } from '@/i18n';
 import { problemText } from '@/i18n/problemText';
 import { type DurationReading, readDuration } from '@/lib/input/duration';
 import { writeDuration } from '@/lib/input/write';
-import { FOLD_COUNTS, FOLD_MINUTES, foldSteps } from '@/lib/recipe/folds';
-import type { Step } from '@/lib/recipe/types';
-import { Button } from '@/ui/Button';
+import { FOLD_COUNTS, FOLD_MINUTES, type Folds, foldSteps } from '@/lib/recipe/folds';
+import { Button, SmallButton } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { Stepper } from '@/ui/Stepper';
 
+import { useEditor } from './useEditor';
+
 export interface AddFoldsProps {
-  onAdd: (steps: Step[]) => void;
+  label: string;
+  /** Where among the steps the folds go. */
+  index: number;
+}
+
+export function AddFolds({ label, index }: AddFoldsProps): ReactNode {
+  const editor = useEditor();
+  const [isOpen, setOpen] = useState(false);
+
+  function add(folds: Folds): void {
+    setOpen(false);
+    const fold = (number: number): string => t('editor.folds.foldTitle', { number });
+    editor.insertSteps(index, foldSteps(folds, { rest: t('editor.folds.restTitle'), fold }));
+  }
+
+  return (
+    <>
+      <SmallButton icon="repeat" label={label} onPress={() => setOpen(true)} />
+      {isOpen && <FoldsDialog onAdd={add} onDismiss={() => setOpen(false)} />}
+    </>
+  );
+}
+
+interface FoldsDialogProps {
+  onAdd: (folds: Folds) => void;
   onDismiss: () => void;
 }
 
-export function AddFolds({ onAdd, onDismiss }: AddFoldsProps): ReactNode {
+function FoldsDialog({ onAdd, onDismiss }: FoldsDialogProps): ReactNode {
   const [count, setCount] = useState(4);
   const [apart, setApart] = useState(writeDuration(30));
   const reading = readDuration(apart);
   const error = errorOf(reading);
   const apartMin = reading.ok ? reading.durationMin : 0;
-  const titles = {
-    rest: t('editor.folds.restTitle'),
-    fold: (number: number): string => t('editor.folds.foldTitle', { number }),
-  };
 
   return (
     <Dialog
@@ -35,7 +56,7 @@ export function AddFolds({ onAdd, onDismiss }: AddFoldsProps): ReactNode {
         <Button
           label={t('editor.folds.add', { count })}
           disabled={error !== undefined}
-          onPress={() => onAdd(foldSteps({ count, apartMin }, titles))}
+          onPress={() => onAdd({ count, apartMin })}
         />
       }
     >

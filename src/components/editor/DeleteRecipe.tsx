@@ -2,7 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { useApp } from '@/hooks/useApp';
+import { useOpenBakes } from '@/hooks/useOpenBakes';
 import { t } from '@/i18n';
+import { isActive } from '@/lib/bake/progress';
 import type { Recipe } from '@/lib/recipe/types';
 import { Button } from '@/ui/Button';
 import { Confirm } from '@/ui/Dialog';
@@ -12,8 +14,18 @@ export interface DeleteRecipeProps {
   onDeleted: () => void;
 }
 
+function warningOf(lost: { bakes: number; photos: number }, isBaking: boolean): string {
+  if (lost.bakes === 0) return t('common.cannotUndo');
+  const losses = t('editor.delete.withBakes', {
+    bakes: t('common.bakes', { count: lost.bakes }),
+    photos: t('common.photos', { count: lost.photos }),
+  });
+  return isBaking ? `${t('editor.delete.whileBaking')} ${losses}` : losses;
+}
+
 export function DeleteRecipe({ recipe, onDeleted }: DeleteRecipeProps): ReactNode {
   const { recipes } = useApp();
+  const isBaking = useOpenBakes().some((bake) => bake.recipeId === recipe.id && isActive(bake));
   const [isAsking, setAsking] = useState(false);
   const { data: lost } = useQuery({
     ...recipes.dependents(recipe.id),
@@ -36,14 +48,7 @@ export function DeleteRecipe({ recipe, onDeleted }: DeleteRecipeProps): ReactNod
       {isAsking && lost && (
         <Confirm
           title={t('editor.delete.title', { name: recipe.name })}
-          body={
-            lost.bakes === 0
-              ? t('common.cannotUndo')
-              : t('editor.delete.withBakes', {
-                  bakes: t('common.bakes', { count: lost.bakes }),
-                  photos: t('common.photos', { count: lost.photos }),
-                })
-          }
+          body={warningOf(lost, isBaking)}
           confirmLabel={t('common.delete')}
           dismissLabel={t('common.keepIt')}
           onConfirm={remove}

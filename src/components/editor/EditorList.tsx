@@ -15,6 +15,7 @@ import { useFieldInView } from '@/ui/useFieldInView';
 
 import { AboveSteps } from './AboveSteps';
 import { BelowSteps } from './BelowSteps';
+import { LINE_HEIGHT } from './LineFrame';
 import { StepRow } from './StepRow';
 import { useEditor, useEditorState } from './useEditor';
 
@@ -43,7 +44,7 @@ export function EditorList({ ref, children }: EditorListProps): ReactNode {
     scrollToFault({ part, index, problem }) {
       if (part === 'step') list.current?.scrollToIndex({ index, viewPosition: 0.3 });
       else if (problem === 'notesTooLong') list.current?.scrollToEnd();
-      else scrollTo(0);
+      else scrollTo(index * LINE_HEIGHT);
     },
   }));
 

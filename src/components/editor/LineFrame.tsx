@@ -14,11 +14,21 @@ import { usePalette } from '@/ui/usePalette';
 
 import { useEditor, useEditorState } from './useEditor';
 
+/** The height of a closed row with the space under it. */
+export const LINE_HEIGHT = 62;
+
+export interface Badge {
+  icon: IconName;
+  label: string;
+  wash: Wash;
+}
+
 export interface LineFrameProps {
   lineKey: string;
   /** "Step 3": how screen readers know the line. */
   name: string;
-  badge: { icon: IconName; label: string; wash: Wash; onPress: () => void };
+  badge: Badge;
+  onBadgePress: () => void;
   onHold?: () => void;
   errors: (string | undefined)[];
   hint?: string;
@@ -43,7 +53,7 @@ export function LineFrame(props: LineFrameProps): ReactNode {
       <Row gap="none" align="stretch">
         <Touchable
           aria-label={t('editor.badge', { line: name, badge: badge.label })}
-          onPress={badge.onPress}
+          onPress={props.onBadgePress}
           onLongPress={onHold}
           delayLongPress={250}
           style={[styles.badge, { backgroundColor: palette[fill] }]}
@@ -77,11 +87,6 @@ export function LineFrame(props: LineFrameProps): ReactNode {
 }
 
 const MORE_WIDTH = 34;
-
-export const cellStyles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80, marginHorizontal: 2 },
-  amount: { width: 80, textAlign: 'center' },
-});
 
 const styles = StyleSheet.create({
   frame: { borderRadius: corner.button, borderWidth: size.outline, padding: 2, marginBottom: 6 },

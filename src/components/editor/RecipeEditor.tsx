@@ -33,7 +33,7 @@ export function RecipeEditor({ original, start = original }: RecipeEditorProps):
   const { recipes, messages } = useApp();
   const { units } = useSettings();
   const [editor] = useState(() =>
-    createEditor(start ? draftOf(start, units) : blankDraft(), units),
+    createEditor(start ? draftOf(start, units) : blankDraft(), units, messages),
   );
   const guard = useLeaveGuard(useStore(editor.store, editor.hasChanges));
   const list = useRef<EditorListHandle>(null);

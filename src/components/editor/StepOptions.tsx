@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 
 import { t } from '@/i18n';
 import { type StepLine, typeOf } from '@/lib/draft/draft';
-import { Button } from '@/ui/Button';
+import { SmallButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Row } from '@/ui/layout';
 
+import { AddFolds } from './AddFolds';
 import { type FieldErrors, useEditor, useEditorState } from './useEditor';
 
 export interface StepOptionsProps {
@@ -17,7 +18,6 @@ export interface StepOptionsProps {
 export function StepOptions({ line, index, errors }: StepOptionsProps): ReactNode {
   const editor = useEditor();
   const isLast = useEditorState(({ draft }) => index === draft.steps.length - 1);
-  const small = { look: 'quiet', height: 'target', grow: true } as const;
   return (
     <>
       {typeOf(line) === 'rest' && (
@@ -28,7 +28,9 @@ export function StepOptions({ line, index, errors }: StepOptionsProps): ReactNod
           hint={t('editor.leeway.hint')}
           error={errors.errorOf('leeway')}
           value={line.leeway}
-          onChangeText={(leeway) => editor.changeStep(line.key, { leeway })}
+          onChangeText={(leeway) =>
+            editor.changeStep(line.key, { leeway, isLeewayFromLength: false })
+          }
           onFocus={() => {
             editor.showOptions(line.key);
             errors.setTyping(true);
@@ -46,24 +48,27 @@ export function StepOptions({ line, index, errors }: StepOptionsProps): ReactNod
         onFocus={() => editor.showOptions(line.key)}
       />
       <Row wrap>
-        <Button
-          {...small}
+        <SmallButton
           repeatable
           icon="up"
           label={t('editor.moveUp')}
           disabled={index === 0}
           onPress={() => editor.moveStep(index, index - 1)}
         />
-        <Button
-          {...small}
+        <SmallButton
           repeatable
           icon="down"
           label={t('editor.moveDown')}
           disabled={isLast}
           onPress={() => editor.moveStep(index, index + 1)}
         />
-        <Button
-          {...small}
+        <SmallButton
+          icon="add"
+          label={t('editor.stepBelow')}
+          onPress={() => editor.addStep(index + 1)}
+        />
+        <AddFolds label={t('editor.foldsBelow')} index={index + 1} />
+        <SmallButton
           look="danger"
           icon="remove"
           label={t('editor.removeStep')}

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 
 import { t } from '@/i18n';
-import { type StepLine, typeOf, withTidyDuration } from '@/lib/draft/draft';
+import { retypedLength, type StepLine, typeOf, withTidyDuration } from '@/lib/draft/draft';
 import { readStep } from '@/lib/draft/read';
-import { Input } from '@/ui/Field';
 import { haptics } from '@/ui/haptics';
 
-import { cellStyles, LineFrame } from './LineFrame';
+import { LineCells } from './LineCells';
+import { LineFrame } from './LineFrame';
 import { StepOptions } from './StepOptions';
 import { understoodAs } from './understoodAs';
 import { useEditor, useEditorState, useFieldErrors } from './useEditor';
@@ -32,7 +32,6 @@ interface StepFieldsProps {
 
 function StepFields({ line, index, drag }: StepFieldsProps): ReactNode {
   const editor = useEditor();
-  const isNew = useEditorState((state) => state.newKey === line.key);
   const { title, duration, leeway, note } = line;
   const errors = useFieldErrors({ title, duration, leeway, note }, readStep(line).problems);
   const { errorOf, setTyping } = errors;
@@ -53,39 +52,31 @@ function StepFields({ line, index, drag }: StepFieldsProps): ReactNode {
         icon: STEP_LOOK[type].icon,
         wash: STEP_LOOK[type].color,
         label: t(`editor.type.${type}`),
-        onPress: switchType,
       }}
+      onBadgePress={switchType}
       onHold={drag}
       errors={[errorOf('title'), errorOf('duration')]}
       hint={hintOf(line)}
       options={<StepOptions line={line} index={index} errors={errors} />}
       needsOptions={Boolean(errorOf('leeway') ?? errorOf('note'))}
     >
-      <Input
-        compact
-        label={t('editor.titleOf', { line: name })}
-        placeholder={t('editor.stepTitle')}
-        value={title}
-        invalid={Boolean(errorOf('title'))}
-        autoFocus={isNew}
-        onFocus={editor.settleCursor}
-        onChangeText={(text) => editor.changeStep(line.key, { title: text })}
-        style={cellStyles.name}
-      />
-      <Input
-        compact
-        amount
-        label={t('editor.lengthOf', { line: name })}
-        placeholder={t('editor.stepLength')}
-        value={duration}
-        invalid={Boolean(errorOf('duration'))}
-        onFocus={() => setTyping(true)}
-        onChangeText={(text) => editor.changeStep(line.key, { duration: text })}
-        onBlur={() => {
-          setTyping(false);
-          editor.tidy(line.key);
+      <LineCells
+        lineKey={line.key}
+        onTyping={setTyping}
+        name={{
+          label: t('editor.titleOf', { line: name }),
+          placeholder: t('editor.stepTitle'),
+          value: title,
+          invalid: Boolean(errorOf('title')),
+          onChangeText: (text) => editor.changeStep(line.key, { title: text }),
         }}
-        style={cellStyles.amount}
+        amount={{
+          label: t('editor.lengthOf', { line: name }),
+          placeholder: t('editor.stepLength'),
+          value: duration,
+          invalid: Boolean(errorOf('duration')),
+          onChangeText: (text) => editor.changeStep(line.key, retypedLength(line, text)),
+        }}
       />
     </LineFrame>
   );

@@ -6,7 +6,7 @@ import { hydrationPercent, isEnriched } from '@/lib/formula/hydration';
 import { writeDuration, writePercent } from '@/lib/input/write';
 import { totalMinutes } from '@/lib/recipe/recipe';
 import type { Recipe } from '@/lib/recipe/types';
-import { Button } from '@/ui/Button';
+import { Button, SmallButton } from '@/ui/Button';
 import { Callout } from '@/ui/Callout';
 import { Row } from '@/ui/layout';
 import { Scroll } from '@/ui/Scroll';
@@ -21,7 +21,6 @@ import { Screen } from '../frame/Screen';
 export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   const { id, ingredients, starterHydration, steps } = recipe;
   const edit = (): void => router.push(`/recipe/${id}/edit`);
-  const small = { look: 'quiet', height: 'target', grow: true } as const;
 
   return (
     <Screen
@@ -50,14 +49,12 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
           <Tile label={t('recipe.steps')} value={String(steps.length)} />
         </Row>
         <Row wrap>
-          <Button
-            {...small}
+          <SmallButton
             icon="history"
             label={t('history.title')}
             onPress={() => router.push(`/history?recipeId=${id}`)}
           />
-          <Button
-            {...small}
+          <SmallButton
             icon="copy"
             label={t('recipe.duplicate')}
             onPress={() => router.push(`/recipe/${id}/duplicate`)}

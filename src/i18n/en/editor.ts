@@ -8,6 +8,7 @@ export const editor = {
   ingredient: 'Ingredient {{number}}',
   ingredientName: 'Ingredient',
   kind: 'Kind',
+  unknownKind: 'Kind?',
   unit: { g: 'grams', oz: 'ounces' },
   addIngredient: 'Add ingredient',
   removeIngredient: 'Remove ingredient',
@@ -21,6 +22,8 @@ export const editor = {
   hasNote: 'Has a note',
   type: { active: 'Hands', rest: 'Rest' },
   addStep: 'Add step',
+  stepBelow: 'Step below',
+  foldsBelow: 'Folds below',
   removeStep: 'Remove step',
   moveUp: 'Move up',
   moveDown: 'Move down',
@@ -56,12 +59,14 @@ export const editor = {
   delete: {
     open: 'Delete recipe',
     title: 'Delete {{name}}?',
+    whileBaking: 'A bake of it is under way, and will stop.',
     withBakes: 'Its {{bakes}} and {{photos}} go with it. This can’t be undone.',
   },
 } as const;
 
 export const problem = {
   noName: 'Give it a name.',
+  noKind: 'Choose its kind, so that hydration is right.',
   nameTooLong: 'Keep the name to {{nameLength}} characters.',
   notesTooLong: 'Keep notes to {{notesLength}} characters.',
   starterHydration: 'Starter hydration is a percentage from 1 to {{wettestStarter}}.',
@@ -77,7 +82,7 @@ export const problem = {
     empty: 'Enter a length.',
     noLength: 'That isn’t a length. Try 45 min, 1h30 or 4–6 h.',
     partOfMinute: 'That is part of a minute. If you meant hours, add “h”.',
-    backward: 'That range runs backward. Put the shorter time first.',
+    backward: 'That range runs backward. Put the shorter time first, with its unit.',
     outOfRange: 'A step takes from 1 min to {{longestStep}}.',
   },
 } as const;

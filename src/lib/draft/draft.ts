@@ -25,6 +25,8 @@ export interface StepLine {
   isChosen: boolean;
   duration: string;
   leeway: string;
+  /** The leeway came from a range typed as the length, so it goes when the length is retyped. */
+  isLeewayFromLength?: boolean;
   note: string;
 }
 
@@ -89,8 +91,9 @@ export function draftOf(recipe: RecipeContent, unit: WeightUnit): Draft {
   };
 }
 
-export function kindOf(line: IngredientLine): IngredientKind {
-  return line.isChosen ? line.kind : (guessKind(line.name) ?? line.kind);
+/** Undefined when the name doesn't tell: the baker has to choose, because hydration hangs on it. */
+export function kindOf(line: IngredientLine): IngredientKind | undefined {
+  return line.isChosen || line.name.trim() === '' ? line.kind : guessKind(line.name);
 }
 
 export function typeOf(line: StepLine): StepType {
@@ -113,6 +116,10 @@ export function withTidyDuration(line: StepLine): StepLine {
   const reading = readDuration(line.duration);
   if (!reading.ok) return line;
   const range = leewayOf(reading);
-  const leeway = range ? writeLeeway(range) : line.leeway;
-  return { ...line, duration: writeDuration(reading.durationMin), leeway };
+  const tidied = { ...line, duration: writeDuration(reading.durationMin) };
+  return range ? { ...tidied, leeway: writeLeeway(range), isLeewayFromLength: true } : tidied;
+}
+
+export function retypedLength(line: StepLine, duration: string): Partial<StepLine> {
+  return line.isLeewayFromLength ? { duration, leeway: '' } : { duration };
 }

@@ -19,6 +19,7 @@ export type Problem =
   | `weight.${WeightProblem}`
   | `duration.${DurationProblem}`
   | 'noName'
+  | 'noKind'
   | 'nameTooLong'
   | 'notesTooLong'
   | 'starterHydration'
@@ -60,16 +61,17 @@ export function readIngredient(
 ): Checked<Ingredient, IngredientLine> {
   if (isBlank(line.name, line.weight)) return { problems: {} };
   const kind = kindOf(line);
-  const name = line.name.trim() || (kind === 'other' ? '' : nameOfKind(kind));
+  const name = line.name.trim() || (line.kind === 'other' ? '' : nameOfKind(line.kind));
   const weight = weightOf(line, unit);
 
   const checked: Checked<Ingredient, IngredientLine> = {
     problems: {
       name: nameProblem(name),
+      kind: kind ? undefined : 'noKind',
       weight: weight.ok ? undefined : `weight.${weight.reason}`,
     },
   };
-  if (!weight.ok || firstProblem(checked)) return checked;
+  if (!weight.ok || !kind || firstProblem(checked)) return checked;
   return { ...checked, value: { name, kind, grams: weight.grams } };
 }
 

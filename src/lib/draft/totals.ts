@@ -18,8 +18,9 @@ export function doughOf(draft: Draft, unit: WeightUnit): Dough | null {
   const ingredients: Weighed[] = [];
   for (const line of draft.ingredients) {
     const weight = weightOf(line, unit);
-    if (weight.ok) ingredients.push({ kind: kindOf(line), grams: weight.grams });
-    else if (weight.reason !== 'empty') return null;
+    const kind = kindOf(line);
+    if (weight.ok && kind) ingredients.push({ kind, grams: weight.grams });
+    else if (line.weight.trim() !== '') return null;
   }
   return { ingredients, starterHydration: starter.percent };
 }

@@ -51,6 +51,7 @@ function readLength(text: string, assumed: Unit): DurationReading {
 function readRange(from: string, to: string): DurationReading {
   const longest = readLength(to, firstUnit(from) ?? MINUTE);
   if (!longest.ok) return longest;
+  // A bare first number shares the second's unit: "4-6 h".
   const shortest = readLength(from, firstUnit(to) ?? MINUTE);
   if (!shortest.ok) return shortest;
   if (shortest.durationMin > longest.durationMin) return refuse('backward');

@@ -6,9 +6,11 @@ it.each([
   ['Rye starter', 'starter'],
   ['Water added with salt', 'water'],
   ['Flour for the levain', 'flour'],
+  ['Sea salt flakes', 'salt'],
+  ['T65', 'flour'],
   ['Salted butter', 'other'],
   ['Wheat bran', 'other'],
-  ['Rosemary', undefined],
+  ['Red Fife', undefined],
 ])('takes "%s" for %s', (name, kind) => {
   expect(guessKind(name)).toBe(kind);
 });

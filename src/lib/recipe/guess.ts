@@ -2,17 +2,27 @@
 import { searchable } from '../search';
 import type { IngredientKind, StepType } from './types';
 
-/** The first match wins: "rye starter" is a starter, and "wheat bran" is not flour. */
+function anyOf(words: string): RegExp {
+  return new RegExp(`\\b(?:${words.trim().split(/\s+/).join('|')})s?\\b`);
+}
+
+/** The first match wins: "rye starter" is a starter, "malt flour" is flour and "wheat bran" is not. */
 const KIND_WORDS: [IngredientKind, RegExp][] = [
-  ['starter', /\b(starter|levain|leaven|lievito|sourdough$|sour$)/],
-  ['other', /\b(oil|butter|\w*milk|eggs?|yolks?|sugar|honey|syrup|molasses|yeast|malt)\b/],
+  ['starter', anyOf('starter levain leaven lievito sourdough$ sour$')],
+  ['flour', anyOf('flour')],
+  ['water', anyOf('water')],
+  ['salt', anyOf('salt')],
   [
     'other',
-    /\b(\w*seeds?|\w*nuts?|bran|germ|flakes|oats|berries|raisins|olives|cheese)\b(?! flour)/,
+    anyOf(String.raw`oil butter lard \w*milk cream yogh?urt egg yolk sugar honey syrup molasses yeast
+      malt \w*seed \w*nut sesame caraway bran germ flake oat \w*berries raisin olive cheese
+      cheddar rosemary garlic cinnamon cocoa chocolate`),
   ],
-  ['water', /\bwater\b/],
-  ['salt', /\bsalt\b/],
-  ['flour', /\b(flours?|\w*wheat|rye|spelt|semolina|semola|wholemeal|einkorn|emmer|durum)\b/],
+  [
+    'flour',
+    anyOf(String.raw`\w*wheat rye spelt semolina semola wholemeal whole.?grain einkorn emmer durum
+      kamut khorasan barley manitoba all.purpose strong.white t\d{2,3} tipo`),
+  ],
 ];
 
 export function guessKind(name: string): IngredientKind | undefined {
@@ -21,8 +31,10 @@ export function guessKind(name: string): IngredientKind | undefined {
   return KIND_WORDS.find(([, words]) => words.test(subject.trim()))?.[0];
 }
 
-const STEP_WORDS =
-  /\b(?:(rest|autoly|fermentoly|bulk|proo?f|prove|proving|ris(?:e|ing)|retard|ferment|ripen|cool|chill|soak|wait|warm up|fridge|refrigerat|let\b|leave\b)|(mix|knead|fold|shape|divide|feed|build|bake|add|score|stretch))/;
+const REST_WORDS =
+  /rest|autoly|bulk|proo?f|prov(?:e|ing)|ris(?:e|ing)|retard|ferment|ripen|cool|chill|soak|wait|warm up|fridge|refrigerat|let\b|leave\b/;
+const HANDS_ON_WORDS = /mix|knead|fold|shape|divide|feed|build|bake|add|score|stretch/;
+const STEP_WORDS = new RegExp(`\\b(?:(${REST_WORDS.source})|${HANDS_ON_WORDS.source})`);
 
 /** The earliest telling word decides: "Rest after mixing" is a rest, "Fold during bulk" is not. */
 export function guessStepType(title: string): StepType | undefined {
