@@ -34,10 +34,6 @@ export function floorTo(time: number, unit: number): number {
   return Math.floor(time / unit) * unit;
 }
 
-export function ceilTo(time: number, unit: number): number {
-  return Math.ceil(time / unit) * unit;
-}
-
 /** How many minutes the clocks go forward (or back, if negative) during an interval. */
 export function clockChangeMinutes({ start, end }: Interval, timeZone: string): number {
   return localTime(end, timeZone).offset - localTime(start, timeZone).offset;

@@ -67,6 +67,24 @@ it('ends one step, not two, on a double tap', async () => {
   expect(heading('Bulk rise')).toBeVisible();
 });
 
+it('does not end a long rest with a tap that was meant for the step before it', async () => {
+  await openRunningBake();
+  await wait(30.01);
+
+  await tap('Step done');
+
+  expect(heading('Bulk rise')).toBeVisible();
+});
+
+it('shows in a pause when later steps would come if it ended now', async () => {
+  await openRunningBake();
+  await tap('Pause');
+
+  await wait(120);
+
+  expect(timeline()).toEqual(['09:00 Mix', '11:30 Bulk rise', '20:15 Bake', '21:00 Ready']);
+});
+
 it('goes back to a rest when the dough is not ready', async () => {
   await openRunningBake();
   await wait(560);

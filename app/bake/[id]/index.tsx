@@ -1,5 +1,5 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { LiveBake } from '@/components/bake/LiveBake';
 import { Gone } from '@/components/frame/Gone';
@@ -8,7 +8,15 @@ import { useOpenBake } from '@/hooks/useOpenBakes';
 export default function BakeRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const bake = useOpenBake(id);
-  if (!bake) return <Gone />;
+  const [wasOpen] = useState(bake !== undefined);
+
+  if (!bake) return wasOpen ? <BackToActiveBakes /> : <Gone />;
   if (bake.state === 'finished') return <Redirect href={`/bake/${id}/finish`} />;
   return <LiveBake bake={bake} />;
+}
+
+/** Where the screen of a bake goes once the bake is cancelled. */
+function BackToActiveBakes(): ReactNode {
+  useFocusEffect(useCallback(() => router.dismissTo('/bakes'), []));
+  return null;
 }

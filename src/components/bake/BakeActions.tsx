@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useBakeRule } from '@/hooks/useBakeRule';
 import { t } from '@/i18n';
 import { finishStep, resume, startNow } from '@/lib/bake/actions';
-import { currentStep } from '@/lib/bake/steps';
+import { aimedAt, currentStep } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
 import type { BakeRule } from '@/state/openBakes';
 import { Button } from '@/ui/Button';
@@ -41,6 +41,6 @@ function mainAction(bake: Bake): { label: string; icon: IconName; rule: BakeRule
   return {
     label: t('bake.done'),
     icon: 'check',
-    rule: (latest, now) => finishStep(latest, step, now),
+    rule: (latest, now) => finishStep(latest, aimedAt(bake, step, now), now),
   };
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useBakeRule } from '@/hooks/useBakeRule';
@@ -11,10 +10,6 @@ export function CancelBake({ bakeId }: { bakeId: string }): ReactNode {
   const apply = useBakeRule(bakeId);
   const [isAsking, setAsking] = useState(false);
 
-  async function cancelBake(): Promise<void> {
-    if (await apply(cancel)) router.dismissTo('/bakes');
-  }
-
   return (
     <>
       <Button look="danger" label={t('bake.cancel.open')} onPress={() => setAsking(true)} />
@@ -24,7 +19,7 @@ export function CancelBake({ bakeId }: { bakeId: string }): ReactNode {
           body={t('bake.cancel.body')}
           confirmLabel={t('bake.cancel.confirm')}
           dismissLabel={t('bake.cancel.keep')}
-          onConfirm={cancelBake}
+          onConfirm={() => apply(cancel)}
           onDismiss={() => setAsking(false)}
         />
       )}

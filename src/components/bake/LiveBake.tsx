@@ -13,6 +13,7 @@ import { BakeActions } from './BakeActions';
 import { CancelBake } from './CancelBake';
 import { NowBlock } from './NowBlock';
 import { Progress } from './Progress';
+import { useProjected } from './useProjected';
 import { Screen } from '../frame/Screen';
 import { NoticeTrouble } from '../notices/NoticeTrouble';
 import { IngredientList } from '../recipe/IngredientList';
@@ -63,7 +64,8 @@ function StayAwake(): ReactNode {
   return null;
 }
 
-function BakeSteps({ bake }: { bake: Bake }): ReactNode {
+function BakeSteps(props: { bake: Bake }): ReactNode {
+  const bake = useProjected(props.bake);
   const steps = bake.steps.map((step): TimelineStep => ({
     ...step,
     start: step.plannedStart,

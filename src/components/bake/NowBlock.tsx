@@ -4,7 +4,7 @@ import { useBakeRule } from '@/hooks/useBakeRule';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { extendStep, pause } from '@/lib/bake/actions';
-import { currentStep } from '@/lib/bake/steps';
+import { aimedAt, currentStep } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
 import { Button } from '@/ui/Button';
 import { Block } from '@/ui/Card';
@@ -40,11 +40,12 @@ export function NowBlock({ bake }: { bake: Bake }): ReactNode {
           {EXTENSIONS_MIN.map((minutes) => (
             <Button
               key={minutes}
+              repeatable
               {...big}
               label={t('bake.extend', { minutes })}
               onPress={() =>
                 apply((latest, now) =>
-                  extendStep(latest, { position: step.position, minutes }, now),
+                  extendStep(latest, { position: aimedAt(bake, step, now).position, minutes }, now),
                 )
               }
             />

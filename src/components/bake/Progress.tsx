@@ -14,12 +14,18 @@ import { Meter } from '@/ui/Meter';
 import { Pill } from '@/ui/Pill';
 import { Text } from '@/ui/Text';
 
+import { useProjected } from './useProjected';
+
 export function Progress({ bake }: { bake: Bake }): ReactNode {
   const format = useFormat();
-  const drift = driftMinutes(bake);
+  const projected = useProjected(bake);
+  const drift = driftMinutes(projected);
   return (
     <Column gap="sm">
-      <Elapsed bake={bake} ready={t('bake.readyAt', { time: format.moment(readyTime(bake)) })} />
+      <Elapsed
+        bake={bake}
+        ready={t('bake.readyAt', { time: format.moment(readyTime(projected)) })}
+      />
       {drift !== 0 && (
         <Row>
           <Pill

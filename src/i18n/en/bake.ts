@@ -21,7 +21,7 @@ export const bake = {
   scheduled: 'Scheduled',
   startsIn: 'Starts in',
   paused: 'Paused',
-  whilePaused: 'Later steps move when you resume',
+  whilePaused: 'Later steps wait until you resume',
   next: 'Next: {{step}}, {{time}}',
   readyAt: 'Ready {{time}}',
   left: '{{length}} left',

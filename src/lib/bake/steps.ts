@@ -1,3 +1,4 @@
+import { SECOND } from '../time';
 import type { Bake, BakeStep } from './types';
 import { layOut } from '../planning/plan';
 
@@ -7,6 +8,16 @@ export function endOf(step: BakeStep): number {
 
 export function currentStep(bake: Bake): BakeStep | undefined {
   return bake.steps.find((step) => step.state === 'current');
+}
+
+const REACTION_MS = 2 * SECOND;
+
+/** The step that a tap was aimed at. A finger on its way can't know that the clock has moved on. */
+export function aimedAt(bake: Bake, shown: BakeStep, now: number): BakeStep {
+  const previous = bake.steps[shown.position - 1];
+  const hasJustRunOut =
+    previous?.plannedEnd === shown.plannedStart && now - shown.plannedStart < REACTION_MS;
+  return hasJustRunOut ? previous : shown;
 }
 
 export function nextStep(bake: Bake): BakeStep | undefined {

@@ -42,6 +42,7 @@ function AndroidTimePicker(props: TimePickerProps): ReactNode {
         is24Hour: props.clock24,
         onValueChange: (_event, date) => onAnswer(date),
         onDismiss: props.onDismiss,
+        onError: props.onDismiss,
       });
     }
     function askTime(day: Date): void {
