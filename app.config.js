@@ -26,18 +26,19 @@ module.exports = {
   android: {
     package: APP_ID,
     permissions: permissions(
+      'CAMERA',
       'POST_NOTIFICATIONS',
       'SCHEDULE_EXACT_ALARM',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
       'WAKE_LOCK',
     ),
-    // Libraries ask for these, for features that we don't use.
+    // Libraries ask for these, for features that we don't use. Writing to storage has to stay,
+    // because the camera needs it on Android 9 and earlier.
     blockedPermissions: permissions(
       'FOREGROUND_SERVICE',
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
     ),
     adaptiveIcon: {
       backgroundColor: HONEY,
@@ -52,6 +53,15 @@ module.exports = {
     'expo-sqlite',
     './plugins/withAlarmsAfterUpdate',
     './plugins/withAndroidResources',
+    './plugins/withBackupRules',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Loafclock uses the camera to photograph your bread.',
+        photosPermission: 'Loafclock adds the photos that you choose to a bake.',
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {

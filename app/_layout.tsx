@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { FailureScreen } from '@/components/frame/Failure';
+import { ResumeLogging } from '@/components/log/ResumeLogging';
 import { OpenTappedBake } from '@/components/notices/OpenTappedBake';
 import { LaunchGate } from '@/components/root/LaunchGate';
 import { t } from '@/i18n';
@@ -20,6 +21,7 @@ const TASKS = [
   'recipe/[id]/schedule',
   'bake/[id]/reschedule',
   'bake/[id]/finish',
+  'bake/[id]/again',
 ];
 
 export default function RootLayout(): ReactNode {
@@ -31,7 +33,9 @@ export default function RootLayout(): ReactNode {
           {TASKS.map((name) => (
             <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
           ))}
+          <Stack.Screen name="bake/[id]/photos" options={{ presentation: 'fullScreenModal' }} />
         </Stack>
+        <ResumeLogging />
         <OpenTappedBake />
       </LaunchGate>
     </KitProvider>

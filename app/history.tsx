@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 import { History } from '@/components/log/History';
 
 export default function HistoryRoute(): ReactNode {
-  const { recipeId } = useLocalSearchParams<{ recipeId: string }>();
-  return <History recipeId={recipeId} />;
+  const { recipeId, compareWith } = useLocalSearchParams<{
+    recipeId?: string;
+    compareWith?: string;
+  }>();
+  return <History recipeId={recipeId} compareWith={compareWith} />;
 }

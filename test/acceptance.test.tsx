@@ -115,6 +115,24 @@ it('check 8: tapping a step shows its length, its offset and the time to the end
   expect(screen.getByLabelText('To the end: 9 h 30')).toBeVisible();
 });
 
+it('check 9: a finished bake goes into the history with its photos and rating', async () => {
+  await openRunningBake();
+  await wait(600);
+
+  await tap('Take photo');
+  await tap('Choose photos');
+  await choose('4 stars');
+  await tap('Save');
+
+  const photos = phone.disk.rows('SELECT id FROM photo ORDER BY rowid');
+  expect(photos).toHaveLength(2);
+  expect(screen.getByRole('heading', { name: 'Bake history' })).toBeVisible();
+  expect(screen.getByLabelText('Crumb photo')).toHaveProp('source', {
+    uri: `file:///photos/${photos[0].id}.thumb.jpg`,
+  });
+  expect(screen.getByRole('img', { name: '4 stars' })).toBeVisible();
+});
+
 it('check 11: without permission there is a banner, and the countdown still runs', async () => {
   phone.notifier.permission = 'denied';
   await openRunningBake();

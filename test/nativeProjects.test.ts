@@ -29,12 +29,14 @@ function permissions({ removed }) {
 
 it('asks Android for the permissions that the app uses', () => {
   expect(permissions({ removed: false })).toEqual([
+    'CAMERA',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WAKE_LOCK',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
@@ -42,8 +44,8 @@ it('strikes out the permissions that libraries would add for nothing', () => {
   expect(permissions({ removed: true })).toEqual([
     'FOREGROUND_SERVICE',
     'READ_EXTERNAL_STORAGE',
+    'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
-    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
@@ -64,6 +66,17 @@ it('points Gradle at a folder that holds Notifee’s core', () => {
 
   expect(fs.readdirSync(path.join(url, 'app/notifee'))).toEqual(['core']);
 });
+
+it.each(['fullBackupContent', 'dataExtractionRules'])(
+  'keeps photos out of Android’s cloud backup by %s',
+  (attribute) => {
+    const [, rules] = new RegExp(`${attribute}="@(xml/\\w+)"`).exec(manifest());
+
+    expect(read(`android/app/src/main/res/${rules}.xml`)).toContain(
+      '<exclude domain="file" path="photos" />',
+    );
+  },
+);
 
 it('is entitled to time-sensitive notices on iOS', () => {
   expect(read('ios/Loafclock/Loafclock.entitlements')).toMatch(

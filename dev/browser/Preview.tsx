@@ -1,5 +1,6 @@
 import { Root } from '@/components/root/Root';
 import { deviceClock } from '@/services/device/clock';
+import { sha256 } from '@/services/device/sha256';
 import { connect } from '@/services/device/sql';
 import { createApp } from '@/state/app';
 import { randomUUID } from 'expo-crypto';
@@ -8,14 +9,21 @@ import type { ReactNode } from 'react';
 import { FakeNotifier } from '../../test/fakes/FakeNotifier';
 import { Panel } from '../Panel';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { CameraControls } from './CameraControls';
 import { ClockControls } from './ClockControls';
 import { dials } from './dials';
+import { browserDocuments } from './documents';
 import { NoticeControls } from './NoticeControls';
+import { browserPhotoFolder, browserPhotoPicker, loadPhotoFolder } from './photos';
 
 const clock = { ...deviceClock, now: (): number => Date.now() + dials.getState().clockAheadMs };
 const notifier = new FakeNotifier(clock.now);
 const app = createApp({
-  connect,
+  connect: () => loadPhotoFolder().then(connect),
+  sha256,
+  photoPicker: browserPhotoPicker,
+  photoFolder: browserPhotoFolder,
+  documents: browserDocuments,
   newId: randomUUID,
   clock,
   notifier,
@@ -30,6 +38,7 @@ export function Preview(): ReactNode {
       <Root app={app} />
       <Panel>
         <ClockControls app={app} />
+        <CameraControls />
         <NoticeControls app={app} notifier={notifier} />
       </Panel>
     </>

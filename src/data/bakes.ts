@@ -4,7 +4,7 @@ import { cuesOfStep } from '@/lib/notices/cues';
 import { searchable } from '@/lib/search';
 import type { Sql, SqlValue } from '@/services/sql';
 
-import { putRows } from './rows';
+import { placeholders, putRows } from './rows';
 
 type BakeRow = Omit<Bake, 'recipeSnapshot' | 'steps'> & { recipeSnapshot: string };
 
@@ -33,6 +33,8 @@ export async function saveBake(sql: Sql, bake: Bake): Promise<void> {
   } else {
     await sql.run('DELETE FROM bakeLog WHERE bakeId = ?', [bake.id]);
   }
+  // A bake that was photographed, reopened and then cancelled has no record to show them in.
+  if (bake.state === 'cancelled') await sql.run('DELETE FROM photo WHERE bakeId = ?', [bake.id]);
 }
 
 /** The bakes that are under way, and those that have finished and wait to be logged. */
@@ -44,9 +46,12 @@ export function listOpenBakes(sql: Sql): Promise<Bake[]> {
   );
 }
 
-export async function findBake(sql: Sql, id: string): Promise<Bake | null> {
-  const [bake] = await bakesWithIds(sql, '?', [id]);
-  return bake ?? null;
+export function findBakes(sql: Sql, ids: string[]): Promise<Bake[]> {
+  return bakesWithIds(sql, placeholders(ids), ids);
+}
+
+export function deleteBake(sql: Sql, id: string): Promise<void> {
+  return sql.run('DELETE FROM bake WHERE id = ?', [id]);
 }
 
 async function bakesWithIds(sql: Sql, idsSql: string, values: SqlValue[] = []): Promise<Bake[]> {

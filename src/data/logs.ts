@@ -1,23 +1,54 @@
-import type { Bake, BakeLog, BakeRecord, HistoryEntry, Verdict } from '@/lib/bake/types';
+import type { Bake } from '@/lib/bake/types';
+import type { BakeLog, BakeRecord, HistoryEntry, Photo, StoredBake } from '@/lib/log/types';
 import { searchable } from '@/lib/search';
 import type { Sql } from '@/services/sql';
 
-import { findBake } from './bakes';
-import type { Page } from './rows';
+import { findBakes } from './bakes';
+import { matching, type Page, placeholders } from './rows';
 
-export async function findRecord(sql: Sql, bakeId: string): Promise<BakeRecord | null> {
-  const [log] = await sql.all<BakeLog>(
-    'SELECT rating, notes, finishedAt FROM bakeLog WHERE bakeId = ?',
-    [bakeId],
-  );
-  const bake = await findBake(sql, bakeId);
-  return bake && log ? { bake, log } : null;
+type Stored<Log extends BakeLog> = Omit<Log, 'tags' | 'isWaiting'> & {
+  tags: string;
+  isWaiting: number;
+};
+
+const LOG_COLUMNS = 'bakeId, finishedAt, isWaiting, rating, tags, notes';
+
+function decoded({ tags, isWaiting }: Stored<BakeLog>): Pick<BakeLog, 'tags' | 'isWaiting'> {
+  return { tags: JSON.parse(tags), isWaiting: Boolean(isWaiting) };
 }
 
-export function saveVerdict(sql: Sql, bake: Bake, { rating, notes }: Verdict): Promise<void> {
+export async function findStoredBakes(sql: Sql, ids: string[]): Promise<StoredBake[]> {
+  const ofThese = `bakeId IN (${placeholders(ids)})`;
+  const logRows = await sql.all<Stored<BakeLog> & { bakeId: string }>(
+    `SELECT ${LOG_COLUMNS} FROM bakeLog WHERE ${ofThese}`,
+    ids,
+  );
+  const photoRows = await sql.all<Photo & { bakeId: string }>(
+    `SELECT * FROM photo WHERE ${ofThese} ORDER BY takenAt, rowid`,
+    ids,
+  );
+
+  const logs = new Map(logRows.map(({ bakeId, ...row }) => [bakeId, { ...row, ...decoded(row) }]));
+  return (await findBakes(sql, ids)).map((bake) => ({
+    bake,
+    log: logs.get(bake.id) ?? null,
+    photos: photoRows.flatMap(({ bakeId, ...photo }) => (bakeId === bake.id ? photo : [])),
+  }));
+}
+
+export async function findRecord(sql: Sql, bakeId: string): Promise<BakeRecord | null> {
+  const [stored] = await findStoredBakes(sql, [bakeId]);
+  return stored?.log ? { ...stored, log: stored.log } : null;
+}
+
+/** Fills in the log that a bake got when it finished. */
+export function saveLog(sql: Sql, bake: Bake, log: Omit<BakeLog, 'finishedAt'>): Promise<void> {
+  const { rating, tags, notes, isWaiting } = log;
+  const searchText = searchable([bake.recipeSnapshot.name, notes, ...tags].join(' ').trim());
   return sql.run(
-    'UPDATE bakeLog SET rating = ?, notes = ?, searchText = ?, isWaiting = 0 WHERE bakeId = ?',
-    [rating, notes, searchable(`${bake.recipeSnapshot.name} ${notes}`), bake.id],
+    `UPDATE bakeLog SET rating = ?, tags = ?, notes = ?, isWaiting = ?, searchText = ?
+     WHERE bakeId = ?`,
+    [rating, JSON.stringify(tags), notes, Number(isWaiting), searchText, bake.id],
   );
 }
 
@@ -25,12 +56,43 @@ export function stopWaiting(sql: Sql, bakeId: string): Promise<void> {
   return sql.run('UPDATE bakeLog SET isWaiting = 0 WHERE bakeId = ?', [bakeId]);
 }
 
-/** A recipe's finished bakes, newest first. */
-export function listHistory(sql: Sql, recipeId: string, page: Page): Promise<HistoryEntry[]> {
-  return sql.all<HistoryEntry>(
-    `SELECT bakeId, finishedAt, rating, notes, hydration, recipeSnapshot ->> 'name' AS name
+export interface HistoryFilter {
+  recipeId?: string;
+  search: string;
+}
+
+/** Finished bakes, newest first. */
+export async function listHistory(
+  sql: Sql,
+  { recipeId, search }: HistoryFilter,
+  page: Page,
+): Promise<HistoryEntry[]> {
+  const { condition, values } = matching(search);
+  const ofRecipe = recipeId ? 'AND bakeLog.recipeId = ?' : '';
+  const rows = await sql.all<Stored<HistoryEntry>>(
+    `SELECT ${LOG_COLUMNS}, hydration, recipeSnapshot ->> 'name' AS name,
+       (SELECT fileUri FROM photo WHERE photo.bakeId = bake.id ORDER BY takenAt, rowid) AS cover
      FROM bakeLog JOIN bake ON bake.id = bakeId
-     WHERE bakeLog.recipeId = ? ORDER BY finishedAt DESC, bakeId LIMIT ? OFFSET ?`,
-    [recipeId, page.limit, page.offset],
+     WHERE ${condition} ${ofRecipe} ORDER BY finishedAt DESC, bakeId LIMIT ? OFFSET ?`,
+    [...values, ...(recipeId ? [recipeId] : []), page.limit, page.offset],
   );
+  return rows.map((row) => ({ ...row, ...decoded(row) }));
+}
+
+/** Other bakes of the same recipe that are worth comparing a bake with. */
+export interface Rivals {
+  previous: string | null;
+  best: string | null;
+}
+
+export async function findRivals(sql: Sql, bakeId: string): Promise<Rivals> {
+  const others =
+    'SELECT bakeId FROM bakeLog WHERE recipeId = own.recipeId AND bakeId <> own.bakeId';
+  const [rivals] = await sql.all<Rivals>(
+    `SELECT (${others} AND finishedAt <= own.finishedAt ORDER BY finishedAt DESC) AS previous,
+       (${others} AND rating IS NOT NULL ORDER BY rating DESC, finishedAt DESC) AS best
+     FROM bakeLog AS own WHERE bakeId = ?`,
+    [bakeId],
+  );
+  return rivals ?? { previous: null, best: null };
 }

@@ -112,4 +112,26 @@ export const MIGRATIONS: string[] = [
     checkedAt INTEGER NOT NULL
   ) STRICT;
   `,
+
+  // 2: crumb tags, drafts of logs, and the list of photo files that have no row.
+  `
+  ALTER TABLE bakeLog ADD COLUMN tags TEXT NOT NULL DEFAULT '[]';
+  CREATE INDEX logByRating ON bakeLog (recipeId, rating DESC, finishedAt DESC);
+
+  CREATE TABLE logDraft (
+    bakeId TEXT PRIMARY KEY REFERENCES bake ON DELETE CASCADE,
+    verdict TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE openPicker (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    bakeId TEXT NOT NULL REFERENCES bake ON DELETE CASCADE
+  ) STRICT;
+
+  CREATE TABLE strayFile (name TEXT PRIMARY KEY) STRICT;
+  CREATE TRIGGER photoAdded AFTER INSERT ON photo
+    BEGIN DELETE FROM strayFile WHERE name = new.fileUri; END;
+  CREATE TRIGGER photoDeleted AFTER DELETE ON photo
+    BEGIN INSERT INTO strayFile VALUES (old.fileUri); END;
+  `,
 ];

@@ -29,6 +29,11 @@ export async function putRows(sql: Sql, table: string, rows: Row[]): Promise<voi
   );
 }
 
+export async function listIds(sql: Sql, table: string): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(`SELECT id FROM ${table} ORDER BY id`);
+  return rows.map(({ id }) => id);
+}
+
 /** A condition that every word of a search is in `searchText`. `instr` has no wildcards. */
 export function matching(search: string): { condition: string; values: string[] } {
   const values = searchWords(search);

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 
-import { en } from './en';
+import * as en from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,7 +12,7 @@ const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  resources: { en: { translation: { ...en } } },
   initAsync: false,
   // Screens draw text, not HTML.
   interpolation: { escapeValue: false },

@@ -1,5 +1,7 @@
 import type { Clock } from './clock';
+import type { Documents, Sha256 } from './documents';
 import type { Notifier } from './notifier';
+import type { PhotoFolder, PhotoPicker } from './photos';
 import type { Sql } from './sql';
 import type { TimePicker } from './timePicker';
 
@@ -8,6 +10,10 @@ export interface Services {
   connect: () => Promise<Sql>;
   newId: () => string;
   clock: Clock;
+  sha256: Sha256;
   notifier: Notifier;
+  photoPicker: PhotoPicker;
+  photoFolder: PhotoFolder;
+  documents: Documents;
   TimePicker: TimePicker;
 }

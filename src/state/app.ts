@@ -1,6 +1,8 @@
 import { createDatabase } from '@/data/database';
 import type { Services } from '@/services';
 
+import { type Album, createAlbum } from './album';
+import { type Backups, createBackups } from './backups';
 import { createCrumbLog, type CrumbLog } from './crumbLog';
 import { createLaunch, type Launch } from './launch';
 import { createMessages, type Messages } from './messages';
@@ -21,6 +23,8 @@ export interface App {
   bakes: OpenBakes;
   recipes: RecipeBook;
   log: CrumbLog;
+  album: Album;
+  backups: Backups;
   notices: Notices;
   launch: Launch;
   enterForeground(): Promise<void>;
@@ -33,18 +37,21 @@ export function createApp(services: Services): App {
   const ticker = createTicker(services.clock);
   const preferences = createPreferences(storage);
   const bakes = createOpenBakes(storage, ticker, services.newId);
+  const album = createAlbum({ services, storage, messages });
   const launch = createLaunch(async () => {
     await preferences.load();
     await bakes.load();
+    void album.sweep();
   });
-  const core = { services, messages, storage, ticker, preferences, bakes, launch };
+  const core = { services, messages, storage, ticker, preferences, bakes, album, launch };
   const notices = createNotices(core);
 
   return {
     ...core,
     notices,
     recipes: createRecipeBook(core),
-    log: createCrumbLog(storage, bakes),
+    log: createCrumbLog(core),
+    backups: createBackups(core),
 
     async enterForeground() {
       ticker.readPhone();

@@ -1,31 +1,68 @@
-import { findRecord, listHistory, saveVerdict, stopWaiting } from '@/data/logs';
-import type { Bake, BakeRecord, HistoryEntry, Verdict } from '@/lib/bake/types';
+import { deleteBake } from '@/data/bakes';
+import type { Work } from '@/data/database';
+import { deleteDraft, findDraft, saveDraft } from '@/data/logDrafts';
+import {
+  findRecord,
+  findRivals,
+  type HistoryFilter,
+  listHistory,
+  type Rivals,
+  saveLog,
+  stopWaiting,
+} from '@/data/logs';
+import type { Bake } from '@/lib/bake/types';
+import type { BakeRecord, HistoryEntry, Verdict } from '@/lib/log/types';
 
+import type { Album } from './album';
 import type { OpenBakes } from './openBakes';
 import type { PagedQuery, Query, Storage } from './storage';
 
+export interface RecordWithDraft extends BakeRecord {
+  draft: Verdict | null;
+}
+
 export interface CrumbLog {
-  history(recipeId: string): PagedQuery<HistoryEntry>;
+  history(filter: HistoryFilter): PagedQuery<HistoryEntry>;
   record(bakeId: string): Query<BakeRecord | null>;
+  recordWithDraft(bakeId: string): Query<RecordWithDraft | null>;
+  rivals(bakeId: string): Query<Rivals>;
+  keepDraft(bakeId: string, verdict: Verdict): Promise<boolean>;
+  discardDraft(bakeId: string): Promise<boolean>;
   save(bake: Bake, verdict: Verdict): Promise<boolean>;
   /** Takes a finished bake off Active bakes. It stays in the history, unrated. */
   dismiss(bakeId: string): Promise<boolean>;
+  remove(bakeId: string): Promise<boolean>;
 }
 
-export function createCrumbLog(storage: Storage, bakes: OpenBakes): CrumbLog {
+interface Needs {
+  storage: Storage;
+  bakes: OpenBakes;
+  album: Album;
+}
+
+export function createCrumbLog({ storage, bakes, album }: Needs): CrumbLog {
+  const close = (bakeId: string, work: Work<void>): Promise<boolean> =>
+    bakes.close(({ id }) => id === bakeId, work);
+
   return {
-    history: (recipeId) =>
-      storage.paged(['history', recipeId], (sql, page) => listHistory(sql, recipeId, page)),
+    history: (filter) =>
+      storage.paged(['history', filter], (sql, page) => listHistory(sql, filter, page)),
     record: (bakeId) => storage.query(['record', bakeId], (sql) => findRecord(sql, bakeId)),
+    recordWithDraft: (bakeId) =>
+      storage.query(['recordWithDraft', bakeId], async (sql) => {
+        const record = await findRecord(sql, bakeId);
+        return record && { ...record, draft: await findDraft(sql, bakeId) };
+      }),
+    rivals: (bakeId) => storage.query(['rivals', bakeId], (sql) => findRivals(sql, bakeId)),
+
+    keepDraft: (bakeId, verdict) => storage.saveUnwatched((sql) => saveDraft(sql, bakeId, verdict)),
+    discardDraft: (bakeId) => storage.saveUnwatched((sql) => deleteDraft(sql, bakeId)),
     save: (bake, verdict) =>
-      bakes.close(
-        ({ id }) => id === bake.id,
-        (sql) => saveVerdict(sql, bake, verdict),
-      ),
-    dismiss: (bakeId) =>
-      bakes.close(
-        ({ id }) => id === bakeId,
-        (sql) => stopWaiting(sql, bakeId),
-      ),
+      close(bake.id, async (sql) => {
+        await saveLog(sql, bake, { ...verdict, isWaiting: false });
+        await deleteDraft(sql, bake.id);
+      }),
+    dismiss: (bakeId) => close(bakeId, (sql) => stopWaiting(sql, bakeId)),
+    remove: (bakeId) => close(bakeId, (sql) => deleteBake(sql, bakeId)).finally(album.sweep),
   };
 }

@@ -22,6 +22,8 @@ export interface OpenBakes {
   /** Gives the new bake's id, or null if it couldn't be saved. */
   schedule(order: BakeOrder): Promise<string | null>;
   apply(bakeId: string, rule: BakeRule): Promise<Outcome>;
+  /** Saves bakes that come from a backup, and catches them up with the clock. */
+  receive(work: Work<void>): Promise<boolean>;
   /** Saves a change that takes bakes off the list: logging them, or deleting them. */
   close(isClosed: (bake: Bake) => boolean, work: Work<void>): Promise<boolean>;
 }
@@ -57,16 +59,28 @@ export function createOpenBakes(storage: Storage, ticker: Ticker, newId: () => s
     publish(moved.filter(isActive));
   }
 
+  async function replaceAll(bakes: Bake[]): Promise<void> {
+    ticker.tick();
+    store.setState({ bakes });
+    await catchUpAll();
+  }
+
   ticker.store.subscribe(() => {
     if (behind().length > 0) void queue.runExclusive(catchUpAll);
   });
 
   return {
     store,
-    load: () =>
+    load: () => queue.runExclusive(async () => replaceAll(await storage.read(listOpenBakes))),
+    receive: (work) =>
       queue.runExclusive(async () => {
-        store.setState({ bakes: await storage.read(listOpenBakes) });
-        await catchUpAll();
+        let bakes: Bake[] = [];
+        const saved = await storage.save(async (sql) => {
+          await work(sql);
+          bakes = await listOpenBakes(sql);
+        });
+        if (saved) await replaceAll(bakes);
+        return saved;
       }),
     catchUp: () => queue.runExclusive(catchUpAll),
     schedule: (order) =>

@@ -10,6 +10,7 @@ import {
 import type { Recipe, RecipeContent, RecipeSummary } from '@/lib/recipe/types';
 import type { Services } from '@/services';
 
+import type { Album } from './album';
 import type { OpenBakes } from './openBakes';
 import type { PagedQuery, Query, Storage } from './storage';
 
@@ -27,9 +28,10 @@ interface Needs {
   services: Services;
   storage: Storage;
   bakes: OpenBakes;
+  album: Album;
 }
 
-export function createRecipeBook({ services, storage, bakes }: Needs): RecipeBook {
+export function createRecipeBook({ services, storage, bakes, album }: Needs): RecipeBook {
   return {
     list: (search) =>
       storage.paged(['recipes', search], (sql, page) => listRecipes(sql, search, page)),
@@ -50,9 +52,11 @@ export function createRecipeBook({ services, storage, bakes }: Needs): RecipeBoo
     },
 
     remove: (id) =>
-      bakes.close(
-        (bake) => bake.recipeId === id,
-        (sql) => deleteRecipe(sql, id),
-      ),
+      bakes
+        .close(
+          (bake) => bake.recipeId === id,
+          (sql) => deleteRecipe(sql, id),
+        )
+        .finally(album.sweep),
   };
 }

@@ -19,13 +19,15 @@ export interface PagedQuery<Item> {
   readPage: (page: Page) => Promise<Item[]>;
 }
 
-export interface Storage {
+/** The database as the rest of the state uses it. `read` and `write` throw; the two saves don't. */
+export interface Storage extends Database {
   queryClient: QueryClient;
-  read: Database['read'];
   query<Result>(key: unknown[], work: Work<Result>): Query<Result>;
   paged<Item>(key: unknown[], list: (sql: Sql, page: Page) => Promise<Item[]>): PagedQuery<Item>;
   /** Writes in one transaction. If that fails, nothing has changed and the baker has been told. */
   save(work: Work<void>): Promise<boolean>;
+  /** The same, for what no screen is watching, so that no query runs again. */
+  saveUnwatched(work: Work<void>): Promise<boolean>;
 }
 
 export function createStorage(database: Database, messages: Messages): Storage {
@@ -36,23 +38,29 @@ export function createStorage(database: Database, messages: Messages): Storage {
     },
   });
 
+  async function saveUnwatched(work: Work<void>): Promise<boolean> {
+    try {
+      await database.write(work);
+      return true;
+    } catch (error) {
+      messages.show(t('failure.save', { cause: causeOf(error) }));
+      return false;
+    }
+  }
+
   return {
+    ...database,
     queryClient,
-    read: database.read,
     query: (queryKey, work) => ({ queryKey, queryFn: () => database.read(work) }),
     paged: (queryKey, list) => ({
       queryKey,
       readPage: (page) => database.read((sql) => list(sql, page)),
     }),
+    saveUnwatched,
     async save(work) {
-      try {
-        await database.write(work);
-      } catch (error) {
-        messages.show(t('failure.save', { cause: causeOf(error) }));
-        return false;
-      }
-      void queryClient.invalidateQueries();
-      return true;
+      const saved = await saveUnwatched(work);
+      if (saved) void queryClient.invalidateQueries();
+      return saved;
     },
   };
 }

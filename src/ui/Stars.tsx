@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
-import { corner, size } from '@/theme';
+import { corner } from '@/theme';
 
 import { haptics } from './haptics';
 import { Icon } from './Icon';
@@ -66,7 +66,7 @@ export function StarPicker({ label, rating, onChange }: StarPickerProps): ReactN
 const styles = StyleSheet.create({
   target: {
     flex: 1,
-    height: size.knuckle,
+    height: 68,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.field,

@@ -32,14 +32,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       }}
       style={rowStyles.row}
     >
-      <Column gap="none" grow>
-        <Text variant="bodyStrong">{label}</Text>
-        {hint !== undefined && (
-          <Text variant="caption" color="muted">
-            {hint}
-          </Text>
-        )}
-      </Column>
+      <RowLabel label={label} hint={hint} />
       <View aria-hidden style={rowStyles.inert}>
         <Switch
           value={value}
@@ -49,6 +42,19 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         />
       </View>
     </Touchable>
+  );
+}
+
+export function RowLabel({ label, hint }: Pick<SwitchRowProps, 'label' | 'hint'>): ReactNode {
+  return (
+    <Column gap="none" grow>
+      <Text variant="bodyStrong">{label}</Text>
+      {hint !== undefined && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
   );
 }
 

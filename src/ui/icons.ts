@@ -7,14 +7,17 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Egg from 'lucide-react-native/icons/egg';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -22,6 +25,8 @@ import Grip from 'lucide-react-native/icons/grip';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Image from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
@@ -30,9 +35,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -47,12 +52,14 @@ export const ICONS = {
   bellOff: BellOff,
   book: BookOpen,
   calendar: CalendarClock,
+  camera: Camera,
   check: Check,
   clock: Clock,
   close: X,
   collapse: ChevronUp,
   copy: Copy,
   down: ArrowDown,
+  download: Download,
   droplet: Droplet,
   edit: Pencil,
   egg: Egg,
@@ -63,6 +70,8 @@ export const ICONS = {
   help: CircleQuestionMark,
   history: History,
   hourglass: Hourglass,
+  image: Image,
+  imageOff: ImageOff,
   info: Info,
   jar: Amphora,
   minus: Minus,
@@ -70,13 +79,14 @@ export const ICONS = {
   more: EllipsisVertical,
   pause: Pause,
   play: Play,
+  previous: ChevronLeft,
   remove: Trash2,
   repeat: Repeat,
   search: Search,
   settings: Settings,
+  share: Share,
   star: Star,
   timer: Timer,
-  undo: RotateCcw,
   up: ArrowUp,
   wheat: Wheat,
 };

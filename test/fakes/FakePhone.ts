@@ -3,6 +3,7 @@ import { createApp } from '@/state/app';
 
 import { FakeDisk } from './FakeDisk';
 import { FakeNotifier } from './FakeNotifier';
+import { FakeDocuments, FakePhotoFolder, FakePhotoPicker, sha256 } from './FakePhotos';
 import { at, idSource, loaf } from '../support/builders';
 
 const { setImmediate } = jest.requireActual('node:timers');
@@ -17,6 +18,9 @@ export class FakePhone {
   uses24Hours = true;
   disk = new FakeDisk();
   notifier = new FakeNotifier(() => this.now);
+  photoPicker = new FakePhotoPicker();
+  photoFolder = new FakePhotoFolder();
+  documents = new FakeDocuments();
   newId = idSource();
   TimePicker;
   app;
@@ -32,7 +36,11 @@ export class FakePhone {
         timeZone: () => this.timeZone,
         uses24Hours: () => this.uses24Hours,
       },
+      sha256,
       notifier: this.notifier,
+      photoPicker: this.photoPicker,
+      photoFolder: this.photoFolder,
+      documents: this.documents,
       TimePicker: this.TimePicker,
     });
     return this.app;
@@ -56,6 +64,38 @@ export class FakePhone {
     const bakeId = await this.app.bakes.schedule({ recipeId, recipeSnapshot, ...anchor });
     await idle();
     return bakeId;
+  }
+
+  /** Starts a bake now, and logs it a day later. */
+  async addLoggedBake(recipeId, { photos = 0, during = undefined, ...verdict } = {}) {
+    const bakeId = await this.addBake(recipeId);
+    await during?.(bakeId);
+    await this.pass(24 * 60);
+    const { log, album } = await this.visit();
+    for (let photo = 0; photo < photos; photo++) await album.add(bakeId, 'camera');
+    const { bake } = await log.record(bakeId).queryFn();
+    await log.save(bake, { rating: null, tags: [], notes: '', ...verdict });
+    return bakeId;
+  }
+
+  async exportBackup() {
+    await this.app.backups.export();
+    return this.documents.shared.bytes;
+  }
+
+  async restoreBackup(bytes) {
+    this.documents.toPick = bytes;
+    await (await this.app.backups.pick())?.accept();
+    await idle();
+  }
+
+  /** Every row and every file. */
+  contents() {
+    return { rows: this.disk.dump(), files: Object.fromEntries(this.photoFolder.files) };
+  }
+
+  get message() {
+    return this.app.messages.store.getState().text;
   }
 
   async apply(bakeId, rule) {

@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { bySoonestDue, isActive } from '@/lib/bake/progress';
 import { readyTime } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Card, ListCard } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { bodyStyles } from '@/ui/Scroll';
@@ -33,6 +33,13 @@ export function BakeList(): ReactNode {
     <TabScreen
       status={counts.join(' · ') || t('bakes.count.running', { number: 0 })}
       title={t('tabs.bakes')}
+      action={
+        <IconButton
+          icon="history"
+          label={t('history.title')}
+          onPress={() => router.push('/history')}
+        />
+      }
     >
       <FlatList
         data={bySoonestDue(bakes)}

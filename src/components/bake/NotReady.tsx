@@ -15,7 +15,6 @@ const NEAREST_STEPS = 3;
 
 export interface NotReadyProps {
   bake: Bake;
-  onReopened?: () => void;
 }
 
 /** For dough that is behind the clock, and for a mistaken "Done": goes back to an ended step. */
@@ -38,7 +37,7 @@ export function NotReady(props: NotReadyProps): ReactNode {
 
 function EndedSteps({
   bake,
-  onReopened,
+
   onDismiss,
 }: NotReadyProps & { onDismiss: () => void }): ReactNode {
   const apply = useBakeRule(bake.id);
@@ -49,7 +48,7 @@ function EndedSteps({
 
   async function reopen(step: BakeStep): Promise<void> {
     onDismiss();
-    if (await apply((latest, now) => reopenStep(latest, step, now))) onReopened?.();
+    await apply((latest, now) => reopenStep(latest, step, now));
   }
 
   return (

@@ -14,7 +14,7 @@ export interface LeaveGuard {
 }
 
 /** Asks before unsaved changes are lost to the close button, a swipe or Android's back button. */
-export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
+export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => unknown): LeaveGuard {
   const navigation = useNavigation();
   const isReleased = useRef(false);
   const [attempt, setAttempt] = useState<NavigationAction | null>(null);
@@ -32,7 +32,10 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
         body={t('common.discard.body')}
         confirmLabel={t('common.discard.confirm')}
         dismissLabel={t('common.discard.keep')}
-        onConfirm={() => navigation.dispatch(attempt)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(attempt);
+        }}
         onDismiss={() => setAttempt(null)}
       />
     ),

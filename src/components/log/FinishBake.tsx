@@ -2,55 +2,64 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import { useFormat } from '@/hooks/useFormat';
-import { useOpenBake } from '@/hooks/useOpenBakes';
 import { t } from '@/i18n';
 import { problemText } from '@/i18n/problemText';
-import type { BakeRecord } from '@/lib/bake/types';
 import { notesProblem } from '@/lib/draft/read';
+import type { Verdict } from '@/lib/log/types';
+import type { RecordWithDraft } from '@/state/crumbLog';
 import { Button } from '@/ui/Button';
-import { Block, Card } from '@/ui/Card';
-import { Field } from '@/ui/Field';
+import { Block } from '@/ui/Card';
 import { haptics } from '@/ui/haptics';
-import { Column, Row, Section } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Scroll } from '@/ui/Scroll';
-import { StarPicker } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 
+import { AddPhotos } from './AddPhotos';
+import { VerdictFields } from './VerdictFields';
 import { NotReady } from '../bake/NotReady';
 import { LoafDrawing } from '../frame/LoafDrawing';
-import { Screen } from '../frame/Screen';
+import { leaveScreen, Screen } from '../frame/Screen';
 import { useLeaveGuard } from '../frame/useLeaveGuard';
 
-export function FinishBake({ bake, log: stored }: BakeRecord): ReactNode {
-  const { log } = useApp();
-  const format = useFormat();
-  const isWaiting = useOpenBake(bake.id) !== undefined;
-  const [rating, setRating] = useState(stored.rating);
-  const [notes, setNotes] = useState(stored.notes);
-  const guard = useLeaveGuard(rating !== stored.rating || notes !== stored.notes);
-  const problem = notesProblem(notes);
+function isSame(a: Verdict, b: Verdict): boolean {
+  return a.rating === b.rating && a.notes === b.notes && a.tags.join() === b.tags.join();
+}
 
-  async function save(): Promise<void> {
-    if (!(await log.save(bake, { rating, notes: notes.trim() }))) return;
-    haptics.success();
-    guard.release();
-    router.dismissTo(`/history?recipeId=${bake.recipeId}`);
+/** Logs a bake that has just finished, or changes the log of an older one. */
+export function FinishBake({ bake, log: stored, photos, draft }: RecordWithDraft): ReactNode {
+  const { log } = useApp();
+  const { finishedAt, isWaiting, ...saved } = stored;
+  const [verdict, setVerdict] = useState(draft ?? saved);
+  const guard = useLeaveGuard(!isSame(verdict, saved), () => log.discardDraft(bake.id));
+  const problem = notesProblem(verdict.notes);
+
+  function change(changed: Verdict): void {
+    setVerdict(changed);
+    void log.keepDraft(bake.id, changed);
   }
 
-  function returnToBake(): void {
+  async function save(): Promise<void> {
+    if (!(await log.save(bake, { ...verdict, notes: verdict.notes.trim() }))) return;
+    haptics.success();
     guard.release();
-    router.dismissTo(`/bake/${bake.id}`);
+    if (isWaiting) router.dismissTo(`/history?recipeId=${bake.recipeId}`);
+    else leaveScreen();
   }
 
   return (
     <Screen
       task
-      title={t('finish.title')}
+      title={isWaiting ? t('finish.title') : t('finish.editTitle')}
       footer={
         <Row wrap>
-          {isWaiting && <NotReady bake={bake} onReopened={returnToBake} />}
-          <Button grow label={t('finish.save')} disabled={problem !== undefined} onPress={save} />
+          {isWaiting && <NotReady bake={bake} />}
+          <Button
+            grow
+            height="knuckle"
+            label={t('common.save')}
+            disabled={problem !== undefined}
+            onPress={save}
+          />
         </Row>
       }
     >
@@ -59,25 +68,16 @@ export function FinishBake({ bake, log: stored }: BakeRecord): ReactNode {
           <Row gap="md">
             <Column gap="none" grow>
               <Text variant="cardTitle">{bake.recipeSnapshot.name}</Text>
-              <Text variant="small">
-                {t('bakes.finishedAt', { time: format.dayAndClock(stored.finishedAt) })}
-              </Text>
+              <Text variant="small">{t('finish.later')}</Text>
             </Column>
-            <LoafDrawing width={88} />
+            <LoafDrawing width={80} />
           </Row>
         </Block>
-        <Section title={t('finish.rating')}>
-          <Card>
-            <StarPicker label={t('finish.rating')} rating={rating} onChange={setRating} />
-          </Card>
-        </Section>
-        <Field
-          multiline
-          label={t('recipe.notes')}
-          placeholder={t('finish.notesExample')}
-          value={notes}
-          onChangeText={setNotes}
-          error={problem && problemText(problem)}
+        <AddPhotos bake={bake} photos={photos} />
+        <VerdictFields
+          verdict={verdict}
+          onChange={change}
+          notesError={problem && problemText(problem)}
         />
       </Scroll>
       {guard.question}

@@ -1,63 +1,74 @@
-import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { type Href, router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import { useFormat } from '@/hooks/useFormat';
 import { usePages } from '@/hooks/usePages';
 import { t } from '@/i18n';
-import type { HistoryEntry } from '@/lib/bake/types';
-import { writePercent } from '@/lib/input/write';
 import { Button } from '@/ui/Button';
-import { ListCard } from '@/ui/Card';
-import { Figure } from '@/ui/Figure';
-import { Row } from '@/ui/layout';
-import { Stars } from '@/ui/Stars';
-import { Text } from '@/ui/Text';
 
+import { EntryCard } from './EntryCard';
 import { Empty } from '../frame/Empty';
 import { PagedList } from '../frame/PagedList';
 import { Screen } from '../frame/Screen';
+import { NoMatch, SearchField } from '../frame/Search';
 
-export function History({ recipeId }: { recipeId: string }): ReactNode {
-  const pages = usePages(useApp().log.history(recipeId));
+export interface HistoryProps {
+  /** Without it, the bakes of every recipe. */
+  recipeId?: string;
+  /** A bake for which the baker is choosing another to compare with. */
+  compareWith?: string;
+}
+
+export function History({ recipeId, compareWith }: HistoryProps): ReactNode {
+  const [search, setSearch] = useState('');
+  const pages = usePages(useApp().log.history({ recipeId, search }));
+  const items = pages.items?.filter(({ bakeId }) => bakeId !== compareWith);
+  const [hasBakes, setHasBakes] = useState(false);
+  if (items?.length && !hasBakes) setHasBakes(true);
+
+  function hrefOf(bakeId: string): Href {
+    return compareWith ? `/compare?left=${compareWith}&right=${bakeId}` : `/bake/${bakeId}/record`;
+  }
+
   return (
-    <Screen title={t('history.title')}>
+    <Screen title={compareWith ? t('compare.with') : t('history.title')}>
+      {hasBakes && <SearchField label={t('history.search')} value={search} onChange={setSearch} />}
       <PagedList
         label={t('history.title')}
-        pages={pages}
+        pages={{ ...pages, items }}
         keyOf={({ bakeId }) => bakeId}
-        renderItem={(entry) => <EntryCard {...entry} />}
+        renderItem={(entry) => <EntryCard entry={entry} href={hrefOf(entry.bakeId)} />}
         empty={
-          <Empty title={t('history.empty.title')} body={t('history.empty.body')}>
-            <Button
-              look="plain"
-              label={t('recipe.schedule')}
-              onPress={() => router.push(`/recipe/${recipeId}/schedule`)}
-            />
-          </Empty>
+          search === '' ? (
+            <NoBakes recipeId={recipeId} compareWith={compareWith} />
+          ) : (
+            <NoMatch value={search} onChange={setSearch} />
+          )
         }
       />
     </Screen>
   );
 }
 
-const EntryCard = memo(function EntryCard(entry: HistoryEntry): ReactNode {
-  const format = useFormat();
+function NoBakes({ recipeId, compareWith }: HistoryProps): ReactNode {
   return (
-    <ListCard strip="honey" onPress={() => router.push(`/bake/${entry.bakeId}/finish`)}>
-      <Text variant="overline" color="muted">
-        {format.day(entry.finishedAt)}
-      </Text>
-      <Text variant="cardTitle">{entry.name}</Text>
-      <Row gap="md" wrap>
-        <Stars rating={entry.rating} />
-        <Figure value={writePercent(entry.hydration)} word={t('recipes.hydration')} />
-      </Row>
-      {entry.notes !== '' && (
-        <Text variant="small" color="muted" numberOfLines={2}>
-          {entry.notes}
-        </Text>
+    <Empty
+      title={t(compareWith ? 'history.empty.noOther' : 'history.empty.title')}
+      body={t('history.empty.body')}
+    >
+      {recipeId ? (
+        <Button
+          look="plain"
+          label={t('recipe.schedule')}
+          onPress={() => router.push(`/recipe/${recipeId}/schedule`)}
+        />
+      ) : (
+        <Button
+          look="plain"
+          label={t('bakes.empty.action')}
+          onPress={() => router.dismissTo('/')}
+        />
       )}
-    </ListCard>
+    </Empty>
   );
-});
+}

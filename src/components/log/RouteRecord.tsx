@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import type { BakeRecord } from '@/lib/bake/types';
+import type { BakeRecord } from '@/lib/log/types';
 
 import { Loaded, type LoadedProps } from '../frame/Loaded';
 

@@ -4,6 +4,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
 import { Scroll } from '@/ui/Scroll';
 
+import { BackupRows } from './BackupRows';
 import { ReminderCheck, ReminderSwitches } from './Reminders';
 import { TabScreen } from '../frame/TabScreen';
 import { useSeriousObstacle } from '../notices/NoticeTrouble';
@@ -19,6 +20,7 @@ export function SettingsList(): ReactNode {
       <Scroll>
         <ReminderSwitches />
         <ReminderCheck />
+        <BackupRows />
       </Scroll>
     </TabScreen>
   );

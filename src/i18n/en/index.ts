@@ -1,25 +1,9 @@
-import { bake, bakes } from './bake';
-import { common, failure, tabs } from './common';
-import { editor, problem } from './editor';
-import { finish, history } from './log';
-import { notices } from './notices';
-import { recipe, recipes } from './recipe';
-import { schedule } from './schedule';
-import { settings } from './settings';
-
-export const en = {
-  bake,
-  bakes,
-  common,
-  editor,
-  failure,
-  finish,
-  history,
-  notices,
-  problem,
-  recipe,
-  recipes,
-  schedule,
-  settings,
-  tabs,
-};
+export * from './backup';
+export * from './bake';
+export * from './common';
+export * from './editor';
+export * from './log';
+export * from './notices';
+export * from './recipe';
+export * from './schedule';
+export * from './settings';

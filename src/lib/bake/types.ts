@@ -35,25 +35,3 @@ export interface Bake extends Anchor {
   hydration: number | null;
   steps: BakeStep[];
 }
-
-/** What the baker says of a finished bake. */
-export interface Verdict {
-  rating: number | null;
-  notes: string;
-}
-
-export interface BakeLog extends Verdict {
-  finishedAt: number;
-}
-
-/** A finished bake with its log. */
-export interface BakeRecord {
-  bake: Bake;
-  log: BakeLog;
-}
-
-export interface HistoryEntry extends BakeLog {
-  bakeId: string;
-  name: string;
-  hydration: number | null;
-}

@@ -12,6 +12,18 @@ export function leewayOf({ shortestMin, longestMin }: Partial<Leeway>): Leeway |
   return { shortestMin, longestMin };
 }
 
+/** A step at another length, with its leeway widened if it has to be. */
+export function withLength(step: Step, durationMin: number): Step {
+  const leeway = leewayOf(step);
+  if (!leeway) return { ...step, durationMin };
+  return {
+    ...step,
+    durationMin,
+    shortestMin: Math.min(leeway.shortestMin, durationMin),
+    longestMin: Math.max(leeway.longestMin, durationMin),
+  };
+}
+
 export function contentOf({ id, createdAt, updatedAt, ...content }: Recipe): RecipeContent {
   return content;
 }

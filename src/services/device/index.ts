@@ -2,7 +2,11 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '..';
 import { deviceClock } from './clock';
+import { deviceDocuments } from './documents';
 import { createNotifeeNotifier } from './notifee';
+import { devicePhotoFolder } from './photoFolder';
+import { devicePhotoPicker } from './photoPicker';
+import { sha256 } from './sha256';
 import { connect } from './sql';
 import { DeviceTimePicker } from './TimePicker';
 
@@ -11,7 +15,11 @@ export function createDeviceServices(): Services {
     connect,
     newId: randomUUID,
     clock: deviceClock,
+    sha256,
     notifier: createNotifeeNotifier(),
+    photoPicker: devicePhotoPicker,
+    photoFolder: devicePhotoFolder,
+    documents: deviceDocuments,
     TimePicker: DeviceTimePicker,
   };
 }

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { RouteRecord } from '@/components/log/RouteRecord';
+import { Scheduler } from '@/components/schedule/Scheduler';
+import { useApp } from '@/hooks/useApp';
+import { asBaked } from '@/lib/log/asBaked';
+
+export default function BakeAgainRoute(): ReactNode {
+  const { bakes } = useApp();
+  return (
+    <RouteRecord task>
+      {({ bake }) => (
+        <Scheduler recipeId={bake.recipeId} recipe={asBaked(bake)} onConfirm={bakes.schedule} />
+      )}
+    </RouteRecord>
+  );
+}

@@ -1,0 +1,113 @@
+import { Mutex } from 'async-mutex';
+
+import { findPickingBakeId, setPicking } from '@/data/logDrafts';
+import { findStoredBakes } from '@/data/logs';
+import { deletePhoto, forgetStrays, listStrays, markStray, savePhotos } from '@/data/photos';
+import { t } from '@/i18n';
+import { causeOf } from '@/lib/errors';
+import { filesOf, MOST_PHOTOS, photoFileName } from '@/lib/log/photos';
+import type { Services } from '@/services';
+
+import type { Messages } from './messages';
+import type { Storage } from './storage';
+
+export type PhotoSource = 'camera' | 'library';
+
+/** Crumb photos. It sees to it that no row is without its file, and no file without its row. */
+export interface Album {
+  add(bakeId: string, source: PhotoSource): Promise<'denied' | undefined>;
+  /** Adds what was picked while the app was dead. Gives the bake that the baker was logging. */
+  recover(): Promise<string | null>;
+  remove(photoId: string): Promise<boolean>;
+  /** Runs work that writes these files and then their rows. Files left with no row are removed. */
+  withFiles(fileNames: string[], work: () => Promise<void>): Promise<void>;
+  /** Removes the files of photos that have been deleted. */
+  sweep(): Promise<void>;
+}
+
+interface Needs {
+  services: Services;
+  storage: Storage;
+  messages: Messages;
+}
+
+export function createAlbum({ services, storage, messages }: Needs): Album {
+  const { photoPicker, photoFolder, clock, newId } = services;
+  // A sweep must not come between a file and its row.
+  const queue = new Mutex();
+
+  async function removeStrays(): Promise<void> {
+    try {
+      const strays = await storage.read(listStrays);
+      if (strays.length === 0) return;
+      for (const { name } of strays.flatMap(filesOf)) await photoFolder.remove(name);
+      await storage.write((sql) => forgetStrays(sql, strays));
+    } catch (error) {
+      // They stay listed, and the next launch sweeps again.
+      console.warn('Stray photo files were not removed', error);
+    }
+  }
+
+  function withFiles(fileNames: string[], work: () => Promise<void>): Promise<void> {
+    return queue.runExclusive(async () => {
+      await storage.write((sql) => markStray(sql, fileNames));
+      await work().finally(removeStrays);
+    });
+  }
+
+  async function roomIn(bakeId: string): Promise<number> {
+    const [stored] = await storage.read((sql) => findStoredBakes(sql, [bakeId]));
+    return Math.max(MOST_PHOTOS - (stored?.photos.length ?? 0), 0);
+  }
+
+  async function keep(bakeId: string, uri: string): Promise<void> {
+    const id = newId();
+    const fileUri = photoFileName(id);
+    const [picture, thumbnail] = filesOf(fileUri);
+    await withFiles([fileUri], async () => {
+      const size = await photoFolder.addJpeg(uri, picture);
+      await photoFolder.addJpeg(photoFolder.uriOf(fileUri), thumbnail);
+      await storage.save((sql) =>
+        savePhotos(sql, bakeId, [{ id, fileUri, takenAt: clock.now(), ...size }]),
+      );
+    });
+  }
+
+  function report(error: unknown): undefined {
+    messages.show(t('finish.photos.failed', { cause: causeOf(error) }));
+  }
+
+  async function keepPicked(
+    bakeId: string,
+    pick: (most: number) => Promise<string[] | 'denied'>,
+  ): Promise<'denied' | undefined> {
+    const room = await roomIn(bakeId);
+    await storage.write((sql) => setPicking(sql, bakeId));
+    const uris = await pick(room).finally(() => storage.write((sql) => setPicking(sql, null)));
+    if (uris === 'denied') return uris;
+
+    // Older Android pickers ignore the limit.
+    if (uris.length > room) messages.show(t('finish.photos.tooMany', { most: MOST_PHOTOS }));
+    for (const uri of uris.slice(0, room)) await keep(bakeId, uri).catch(report);
+    uris.forEach(photoPicker.discard);
+    return undefined;
+  }
+
+  const sweep = (): Promise<void> => queue.runExclusive(removeStrays);
+
+  return {
+    add: (bakeId, source) =>
+      keepPicked(
+        bakeId,
+        source === 'camera' ? photoPicker.fromCamera : photoPicker.fromLibrary,
+      ).catch(report),
+    async recover() {
+      const bakeId = await storage.read(findPickingBakeId);
+      if (bakeId) await keepPicked(bakeId, photoPicker.recover).catch(report);
+      return bakeId;
+    },
+    remove: (photoId) => storage.save((sql) => deletePhoto(sql, photoId)).finally(sweep),
+    withFiles,
+    sweep,
+  };
+}
