@@ -7,7 +7,7 @@ import { useApp } from './useApp';
 export function useForeground(): void {
   const app = useApp();
   useEffect(() => {
-    // iOS mounts the screens in the background too, when a notice's button wakes the app.
+    // iOS can mount the screens while the app is still in the background.
     if (AppState.currentState !== 'background') void app.enterForeground();
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void app.enterForeground();

@@ -14,7 +14,12 @@ interface NoticeText {
 
 /** What a lock screen shows: the recipe, what to do, for how long, and what comes next. */
 export function cueText(cue: Cue, format: Format): NoticeText {
-  return { title: cue.bake.recipeSnapshot.name, body: cueBody(cue, format) };
+  const body = cueBody(cue, format);
+  const asksForApp = cue.kind === 'refill' || cue.isNearCap;
+  return {
+    title: cue.bake.recipeSnapshot.name,
+    body: asksForApp ? `${body} ${t('notices.openApp')}` : body,
+  };
 }
 
 export function countdownText(bake: Bake, { title: step, position }: BakeStep): NoticeText {
@@ -49,5 +54,8 @@ function cueBody({ kind, bake, step, fireAt }: Cue, format: Format): string {
 /** A notice is written days before it is read, so it names the weekday and never "tomorrow". */
 function endTime({ plannedEnd }: BakeStep, readAt: number, { clock, timeZone }: Format): string {
   if (daysBetween(readAt, plannedEnd, timeZone) === 0) return clock(plannedEnd);
-  return `${localTime(plannedEnd, timeZone).toFormat('ccc')} ${clock(plannedEnd)}`;
+  return t('notices.onDay', {
+    time: clock(plannedEnd),
+    day: localTime(plannedEnd, timeZone).toFormat('ccc'),
+  });
 }

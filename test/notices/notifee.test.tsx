@@ -121,19 +121,20 @@ if (Platform.OS === 'ios') {
 
     expect(native.setNotificationCategories.mock.lastCall[0]).toContainEqual({
       id: categoryId,
-      actions: [{ id: 'notReady', title: 'Not ready yet' }],
+      actions: [{ id: 'notReady', title: 'Not ready yet', foreground: true }],
     });
   });
 
-  it('passes on a button that is pressed with the app in the background', async () => {
+  it('passes on a button, and then opens its bake', async () => {
     const events = listen();
 
     DeviceEventEmitter.emit(
       'app.notifee.notification-event-background',
       buttonEvent(await sent(fold)),
     );
+    await idle();
 
-    expect(events).toEqual([{ id: 'fold', groupId: 'bake', pressed: 'notReady' }]);
+    expect(events.map(({ pressed }) => pressed)).toEqual(['notReady', 'notice']);
   });
 }
 
@@ -213,7 +214,7 @@ if (Platform.OS === 'android') {
   });
 
   it('reports each setting that can stop or delay a notice', async () => {
-    native.isChannelBlocked = answers(true);
+    native.getChannel = answers({ importance: AndroidImportance.LOW });
     native.isBatteryOptimizationEnabled = answers(false);
     native.getPowerManagerInfo = answers({ activity: 'AutoStartActivity' });
 

@@ -38,7 +38,7 @@ it('says what to do, for how long, and what comes next', async () => {
 it('names the weekday of a step that is a night away', async () => {
   await start({ steps: [handsOn('Shape', 10), rest('Fridge', 1370), handsOn('Bake', 45)] });
 
-  expect(pending()).toContain('09:10 Resting: Fridge, 22 h 50. Next: Bake at Tue 08:00.');
+  expect(pending()).toContain('09:10 Resting: Fridge, 22 h 50. Next: Bake at 08:00 on Tue.');
 });
 
 it('warns neither of a short step nor of the step right after it', async () => {
@@ -76,6 +76,40 @@ it('uses the last slot to ask for the app when the starts of three do not fit', 
   await startCountryLoaves(3);
 
   expect([countOf('start'), countOf('refill'), countOf('warning')]).toEqual([63, 1, 0]);
+});
+
+it('asks for the app in the last few starts too', async () => {
+  await startCountryLoaves(3);
+
+  const asking = pending().filter((text) =>
+    text.endsWith('Open Loafclock to keep reminders coming.'),
+  );
+
+  expect(asking).toHaveLength(10);
+});
+
+it('leaves nothing pending when a pause comes in the middle of a slow pass', async () => {
+  const { notifier } = phone;
+  let finishScheduling;
+  jest.spyOn(notifier, 'schedule').mockImplementationOnce(async (notice) => {
+    await new Promise((resolve) => (finishScheduling = resolve));
+    await notifier.schedule(notice);
+  });
+  await phone.apply(await start(), pause);
+
+  finishScheduling();
+  await idle();
+
+  expect(notifier.pending).toEqual([]);
+});
+
+it('clears a test notice after a while', async () => {
+  await (await phone.visit()).notices.sendTest();
+  await phone.pass(20);
+
+  await phone.visit();
+
+  expect([phone.notifier.arrived.length, phone.notifier.showing.length]).toEqual([1, 0]);
 });
 
 it('changes nothing when it runs twice', async () => {

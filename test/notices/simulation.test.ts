@@ -32,6 +32,11 @@ const DEEDS = {
   switchStarts: toggle('notifyStepStart'),
   switchWarnings: toggle('notifyWarning'),
   restart: (phone) => phone.boot(),
+  async pressButton(phone) {
+    const notice = phone.notifier.showing.find(({ button }) => button);
+    phone.boot();
+    if (notice) await phone.notifier.press(notice, notice.button);
+  },
   forceStop(phone) {
     phone.boot();
     phone.notifier.forceStop();
@@ -92,7 +97,7 @@ async function passUntil(phone, end) {
     await notifier.deliverDue();
     const batch = notifier.arrived.splice(0);
     arrived.push(...batch);
-    if (batch.some(({ body }) => body.startsWith('Open Loafclock'))) await phone.visit();
+    if (batch.some(({ body }) => body.startsWith('Last reminder'))) await phone.visit();
   }
   phone.now = end;
   return arrived;

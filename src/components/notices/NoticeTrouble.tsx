@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
+import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
 import type { Obstacle } from '@/services/notifier';
 import { Callout } from '@/ui/Callout';
 
 /** The obstacles that are sure to cost a baker a reminder. The rest show only in Settings. */
-const SERIOUS: Obstacle[] = ['permission', 'channel', 'exactAlarms'];
+const SERIOUS: Obstacle[] = ['permission', 'sound', 'channel', 'exactAlarms'];
 
 export function useSeriousObstacle(): Obstacle | undefined {
   return useStore(useApp().notices.store, ({ checks }) => {
@@ -19,7 +20,15 @@ export function useSeriousObstacle(): Obstacle | undefined {
 
 /** The banners of a live bake. */
 export function NoticeTrouble(): ReactNode {
+  const { preferences } = useApp();
   const obstacle = useSeriousObstacle();
+  if (!useSettings().notifyStepStart) {
+    const switchOn = {
+      label: t('notices.switchedOff.fix'),
+      onPress: () => preferences.change({ notifyStepStart: true }),
+    };
+    return <Callout icon="bellOff" title={t('notices.switchedOff.title')} actions={[switchOn]} />;
+  }
   return (
     <>
       {obstacle && <ObstacleCallout obstacle={obstacle} />}

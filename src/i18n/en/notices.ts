@@ -4,7 +4,10 @@ export const notices = {
   last: 'Ready at {{time}}.',
   warning: 'In {{minutes}} min, at {{time}}: {{step}}, {{length}}.',
   ready: 'Your bread is ready. The last step, {{step}}, is over.',
-  refill: 'Open Loafclock to keep reminders coming. {{step}} starts at {{time}}.',
+  refill: 'Last reminder: {{step}} starts at {{time}}.',
+  openApp: 'Open Loafclock to keep reminders coming.',
+  onDay: '{{time}} on {{day}}',
+  switchedOff: { title: 'Step reminders are switched off', fix: 'Switch them on' },
   countdown: { next: '{{step}}, then {{next}}', last: '{{step}}, then it’s ready' },
   button: { extend: '+15 min', notReady: 'Not ready yet' },
   answer: {
@@ -37,9 +40,9 @@ export const notices = {
     },
     channel: {
       clear: 'The Steps category is on',
-      title: 'The Steps category is blocked',
-      body: 'The phone is hiding every step reminder.',
-      fix: 'Unblock Steps',
+      title: 'The Steps category is blocked or silent',
+      body: 'The phone is hiding or muting every step reminder.',
+      fix: 'Open the Steps category',
     },
     exactAlarms: {
       clear: 'Exact alarms are allowed',

@@ -14,6 +14,8 @@ export interface Cue {
   bake: Bake;
   /** The step that is about to start or starting. For "ready", the last one. */
   step: BakeStep;
+  /** Among the last that the phone has room for, so it asks for the app too. */
+  isNearCap?: boolean;
 }
 
 export function createCue(kind: Cue['kind'], fireAt: number, bake: Bake, step: BakeStep): Cue {

@@ -14,6 +14,9 @@ const LONGEST_DELAY_MS = HOUR;
 /** Android stops showing an app's notifications at 50, countdowns and group summaries included. */
 const MOST_DELIVERED = 12;
 
+/** One refill notice is easy to miss, so this many of the last notices all make the request. */
+const LAST_FEW = 10;
+
 export interface Situation {
   bakes: Bake[];
   settings: Pick<Settings, 'notifyStepStart' | 'notifyWarning'>;
@@ -62,7 +65,9 @@ function fitInto(room: number, starts: Cue[], warnings: Cue[], now: number): Cue
     now + 2 * LEAST_NOTICE_MS,
   );
   return [
-    ...starts.slice(0, room - 1),
+    ...starts
+      .slice(0, room - 1)
+      .map((cue, index) => ({ ...cue, isNearCap: index >= room - LAST_FEW })),
     createCue('refill', askAt, firstLeftOut.bake, firstLeftOut.step),
   ];
 }

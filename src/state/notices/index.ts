@@ -10,9 +10,9 @@ import type { Check, NoticeEvent, Obstacle } from '@/services/notifier';
 
 import type { Launch } from '../launch';
 import type { Messages } from '../messages';
-import { createReconciler, type ReconcilerNeeds } from './reconciler';
+import { createReconciler, type ReconcilerNeeds, type Scope } from './reconciler';
 
-const ASIDE_DELAY_SECONDS = 5;
+const ONE_OFF_DELAY_SECONDS = 5;
 const TEST_GROUP = 'test';
 
 export interface NoticeState {
@@ -41,13 +41,13 @@ export function createNotices(
   const { notifier, clock } = services;
   const reconciler = createReconciler(needs);
   const store = createStore<NoticeState>(() => ({ checks: [], failure: null, bakeToOpen: null }));
-  const soon = (): number => clock.now() + ASIDE_DELAY_SECONDS * SECOND;
+  const soon = (): number => clock.now() + ONE_OFF_DELAY_SECONDS * SECOND;
   const showFailure = (error: unknown): void => store.setState({ failure: causeOf(error) });
 
-  async function reconcile(): Promise<void> {
+  async function reconcile(scope: Scope = 'changes'): Promise<void> {
     // With the bakes unread, every pending notice would look unwanted.
     if (!(await launch.open())) return;
-    await reconciler.run().then(() => store.setState({ failure: null }), showFailure);
+    await reconciler.run(scope).then(() => store.setState({ failure: null }), showFailure);
   }
 
   async function checkPhone(): Promise<void> {
@@ -58,8 +58,7 @@ export function createNotices(
   }
 
   async function refresh(): Promise<void> {
-    reconciler.distrustPhone();
-    await reconcile();
+    await reconcile('everything');
     await checkPhone().catch(showFailure);
   }
 
@@ -75,14 +74,12 @@ export function createNotices(
     const bake = bakes.store.getState().bakes.find((open) => open.id === groupId);
     if (!bake) return;
     const format = createFormat(preferences.store.getState(), ticker.store.getState());
-    const isApplied = outcome === 'applied';
-    const body = isApplied ? answerText(bake, format) : t(`notices.answer.${outcome}`);
-    reconciler.setAside({
+    const body = outcome === 'applied' ? answerText(bake, format) : t(`notices.answer.${outcome}`);
+    reconciler.sendOneOff({
       fireAt: soon(),
       groupId,
       title: bake.recipeSnapshot.name,
       body,
-      isSilent: isApplied,
     });
   }
 
@@ -97,8 +94,8 @@ export function createNotices(
     }
     await reconcile();
   });
-  bakes.store.subscribe(reconcile);
-  preferences.store.subscribe(reconcile);
+  bakes.store.subscribe(() => reconcile());
+  preferences.store.subscribe(() => reconcile());
 
   return {
     store,
@@ -112,10 +109,10 @@ export function createNotices(
     async sendTest() {
       if (!(await askPermission())) return messages.show(t('notices.test.denied'));
       const text = { title: t('notices.test.title'), body: t('notices.test.body') };
-      reconciler.setAside({ fireAt: soon(), groupId: TEST_GROUP, ...text });
+      reconciler.sendOneOff({ fireAt: soon(), groupId: TEST_GROUP, ...text });
       await reconcile();
       if (!store.getState().failure)
-        messages.show(t('notices.test.sent', { seconds: ASIDE_DELAY_SECONDS }));
+        messages.show(t('notices.test.sent', { seconds: ONE_OFF_DELAY_SECONDS }));
     },
     markOpened: () => store.setState({ bakeToOpen: null }),
   };

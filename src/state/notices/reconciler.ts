@@ -7,6 +7,7 @@ import type { Bake } from '@/lib/bake/types';
 import { buttonOf } from '@/lib/notices/buttons';
 import { type Cue, isSilent } from '@/lib/notices/cues';
 import { LEAST_NOTICE_MS, wantedCues, worthKeeping } from '@/lib/notices/wanted';
+import { MINUTE } from '@/lib/time';
 import type { Services } from '@/services';
 import type { Notice, ShadeCountdown } from '@/services/notifier';
 
@@ -14,16 +15,24 @@ import type { OpenBakes } from '../openBakes';
 import type { Preferences } from '../preferences';
 import type { Ticker } from '../ticker';
 
-/** The id of the one notice that no bake calls for: a test, or the answer to a button. */
-export const ASIDE_ID = 'aside';
+/** A one-off is a notice that no bake calls for: a test, or the answer to a button. */
+const ONE_OFF = 'oneOff/';
+const ONE_OFF_STAYS_MS = 15 * MINUTE;
+
+function isRecentOneOff(id: string, now: number): boolean {
+  return id.startsWith(ONE_OFF) && now - Number(id.slice(ONE_OFF.length)) < ONE_OFF_STAYS_MS;
+}
+
+export type Scope = 'changes' | 'everything';
 
 /** The only thing that schedules or cancels notices. */
 export interface Reconciler {
-  /** Makes the phone match the bakes and settings. Passes run one at a time. */
-  run(): Promise<void>;
-  /** Has the next pass schedule everything again: a phone can list notices whose alarms are gone. */
-  distrustPhone(): void;
-  setAside(notice: Omit<Notice, 'id'>): void;
+  /**
+   * Makes the phone match the bakes and settings, one pass at a time. A phone can list notices
+   * whose alarms are gone, so a pass over "everything" schedules even those that look right.
+   */
+  run(scope: Scope): Promise<void>;
+  sendOneOff(notice: Omit<Notice, 'id'>): void;
 }
 
 export interface ReconcilerNeeds {
@@ -42,16 +51,16 @@ export function createReconciler({
   const { notifier, clock } = services;
   const queue = new Mutex();
   /** What the phone has been given, by id, so that an unchanged notice isn't given again. */
-  let given = new Map<string, string>();
-  let aside: Notice | undefined;
+  const given = new Map<string, string>();
+  let oneOff: Notice | undefined;
 
-  async function matchPending(): Promise<void> {
-    const known = given;
+  async function matchPending(scope: Scope): Promise<void> {
+    if (scope === 'everything') given.clear();
     const pendingIds = new Set(await notifier.pendingIds());
     const now = clock.now();
     const settings = preferences.store.getState();
-    const asides = aside && (aside.fireAt > now || pendingIds.has(ASIDE_ID)) ? [aside] : [];
-    const capacity = notifier.capacity - asides.length;
+    const oneOffs = oneOff && (oneOff.fireAt > now || pendingIds.has(oneOff.id)) ? [oneOff] : [];
+    const capacity = notifier.capacity - oneOffs.length;
     const { upcoming, due } = wantedCues({
       ...bakes.store.getState(),
       settings,
@@ -60,24 +69,24 @@ export function createReconciler({
       pendingIds,
     });
 
-    const wantedIds = new Set([...asides, ...upcoming, ...due].map(({ id }) => id));
+    const wantedIds = new Set([...oneOffs, ...upcoming, ...due].map(({ id }) => id));
     await notifier.cancel([...pendingIds].filter((id) => !wantedIds.has(id)));
-    for (const id of known.keys()) if (!pendingIds.has(id)) known.delete(id);
+    for (const id of given.keys()) if (!pendingIds.has(id)) given.delete(id);
 
     const format = createFormat(settings, ticker.store.getState());
-    await scheduleEach([...asides, ...upcoming.map((cue) => noticeOf(cue, format))], known);
+    await scheduleEach([...oneOffs, ...upcoming.map((cue) => noticeOf(cue, format))]);
   }
 
   /** One notice that the phone refuses doesn't keep the others from being set. */
-  async function scheduleEach(notices: Notice[], known: Map<string, string>): Promise<void> {
+  async function scheduleEach(notices: Notice[]): Promise<void> {
     const refusals: unknown[] = [];
     for (const notice of notices) {
       const content = JSON.stringify(notice);
-      if (known.get(notice.id) === content || notice.fireAt < clock.now() + LEAST_NOTICE_MS)
+      if (given.get(notice.id) === content || notice.fireAt < clock.now() + LEAST_NOTICE_MS)
         continue;
       try {
         await notifier.schedule(notice);
-        known.set(notice.id, content);
+        given.set(notice.id, content);
       } catch (refusal) {
         refusals.push(refusal);
       }
@@ -88,18 +97,17 @@ export function createReconciler({
   async function tidyDelivered(): Promise<void> {
     const deliveredIds = await notifier.deliveredIds();
     const open = bakes.store.getState().bakes;
-    const keptIds = [ASIDE_ID, ...worthKeeping(open, new Set(deliveredIds)).map(({ id }) => id)];
-    await notifier.cancel(deliveredIds.filter((id) => !keptIds.includes(id)));
+    const keptIds = worthKeeping(open, new Set(deliveredIds)).map(({ id }) => id);
+    await notifier.cancel(
+      deliveredIds.filter((id) => !keptIds.includes(id) && !isRecentOneOff(id, clock.now())),
+    );
     await notifier.arrangeShade(open.flatMap(countdownsOf));
   }
 
   return {
-    run: () => queue.runExclusive(() => matchPending().finally(tidyDelivered)),
-    distrustPhone() {
-      given = new Map();
-    },
-    setAside(notice) {
-      aside = { ...notice, id: ASIDE_ID };
+    run: (scope) => queue.runExclusive(() => matchPending(scope).finally(tidyDelivered)),
+    sendOneOff(notice) {
+      oneOff = { ...notice, id: ONE_OFF + notice.fireAt };
     },
   };
 }

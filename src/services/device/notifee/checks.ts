@@ -1,4 +1,5 @@
 import notifee, {
+  AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
   IOSNotificationSetting,
@@ -29,8 +30,11 @@ export async function runChecks(): Promise<Check[]> {
     return [check('sound', settings.ios.sound === IOSNotificationSetting.DISABLED)];
   }
 
+  // Below the default importance a channel is silent, or blocked altogether.
+  const importance =
+    (await notifee.getChannel(STEPS_CHANNEL))?.importance ?? AndroidImportance.HIGH;
   const checks = [
-    check('channel', await notifee.isChannelBlocked(STEPS_CHANNEL)),
+    check('channel', importance < AndroidImportance.DEFAULT),
     check('exactAlarms', !allowsExactAlarms(settings)),
     check('battery', await notifee.isBatteryOptimizationEnabled()),
   ];

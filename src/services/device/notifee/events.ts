@@ -21,6 +21,9 @@ export function listen(onEvent: (event: NoticeEvent) => Promise<void>): void {
       lastTap = { id: event.id, at: Date.now() };
     }
     await onEvent(event);
+    // On iOS a button opens the app, which should then show the bake that it changed.
+    if (Platform.OS === 'ios' && raw.type === EventType.ACTION_PRESS)
+      await onEvent({ ...event, pressed: 'notice' });
   }
 
   notifee.onForegroundEvent(relay);

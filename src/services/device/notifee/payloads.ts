@@ -50,10 +50,13 @@ export const CHANNELS: AndroidChannel[] = [
   },
 ];
 
-/** iOS takes buttons by category, so each button has a category of the same name. */
+/**
+ * iOS takes buttons by category, so each button has a category of the same name. They bring the app
+ * to the front, because a closed app starts its JavaScript only when it gets a scene.
+ */
 export const CATEGORIES: IOSNotificationCategory[] = NOTICE_BUTTONS.map((id) => ({
   id,
-  actions: [{ id, title: t(`notices.button.${id}`) }],
+  actions: [{ id, title: t(`notices.button.${id}`), foreground: true }],
 }));
 
 const ANDROID_BASICS: NotificationAndroid = {
