@@ -128,7 +128,7 @@ it('check 9: a finished bake goes into the history with its photos and rating', 
   expect(photos).toHaveLength(2);
   expect(screen.getByRole('heading', { name: 'Bake history' })).toBeVisible();
   expect(screen.getByLabelText('Crumb photo')).toHaveProp('source', {
-    uri: `file:///photos/${photos[0].id}.thumb.jpg`,
+    uri: `file:///photos/${photos[1].id}.thumb.jpg`,
   });
   expect(screen.getByRole('img', { name: '4 stars' })).toBeVisible();
 });

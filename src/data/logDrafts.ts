@@ -2,8 +2,6 @@
 import type { Verdict } from '@/lib/log/types';
 import type { Sql } from '@/services/sql';
 
-import { putRows } from './rows';
-
 export function saveDraft(sql: Sql, bakeId: string, verdict: Verdict): Promise<void> {
   return sql.run(
     `INSERT INTO logDraft (bakeId, verdict) VALUES (?, ?)
@@ -22,15 +20,4 @@ export async function findDraft(sql: Sql, bakeId: string): Promise<Verdict | nul
 
 export function deleteDraft(sql: Sql, bakeId: string): Promise<void> {
   return sql.run('DELETE FROM logDraft WHERE bakeId = ?', [bakeId]);
-}
-
-/** Notes which bake the camera or library is open for, in case the app is killed behind it. */
-export function setPicking(sql: Sql, bakeId: string | null): Promise<void> {
-  if (bakeId === null) return sql.exec('DELETE FROM openPicker');
-  return putRows(sql, 'openPicker', [{ id: 1, bakeId }]);
-}
-
-export async function findPickingBakeId(sql: Sql): Promise<string | null> {
-  const [row] = await sql.all<{ bakeId: string }>('SELECT bakeId FROM openPicker');
-  return row?.bakeId ?? null;
 }

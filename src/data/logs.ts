@@ -52,6 +52,13 @@ export function saveLog(sql: Sql, bake: Bake, log: Omit<BakeLog, 'finishedAt'>):
   );
 }
 
+export async function listBlankLogIds(sql: Sql): Promise<string[]> {
+  const rows = await sql.all<{ bakeId: string }>(
+    "SELECT bakeId FROM bakeLog WHERE rating IS NULL AND notes = '' AND tags = '[]'",
+  );
+  return rows.map(({ bakeId }) => bakeId);
+}
+
 export function stopWaiting(sql: Sql, bakeId: string): Promise<void> {
   return sql.run('UPDATE bakeLog SET isWaiting = 0 WHERE bakeId = ?', [bakeId]);
 }
@@ -71,7 +78,7 @@ export async function listHistory(
   const ofRecipe = recipeId ? 'AND bakeLog.recipeId = ?' : '';
   const rows = await sql.all<Stored<HistoryEntry>>(
     `SELECT ${LOG_COLUMNS}, hydration, recipeSnapshot ->> 'name' AS name,
-       (SELECT fileUri FROM photo WHERE photo.bakeId = bake.id ORDER BY takenAt, rowid) AS cover
+       (SELECT fileUri FROM photo WHERE photo.bakeId = bake.id ORDER BY takenAt DESC, rowid DESC) AS cover
      FROM bakeLog JOIN bake ON bake.id = bakeId
      WHERE ${condition} ${ofRecipe} ORDER BY finishedAt DESC, bakeId LIMIT ? OFFSET ?`,
     [...values, ...(recipeId ? [recipeId] : []), page.limit, page.offset],

@@ -134,4 +134,7 @@ export const MIGRATIONS: string[] = [
   CREATE TRIGGER photoDeleted AFTER DELETE ON photo
     BEGIN INSERT INTO strayFile VALUES (old.fileUri); END;
   `,
+
+  // 3: the pictures that have been picked but not kept yet.
+  `ALTER TABLE openPicker ADD COLUMN uris TEXT NOT NULL DEFAULT 'null';`,
 ];

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import { findPickingBakeId, setPicking } from '@/data/logDrafts';
 import { findStoredBakes } from '@/data/logs';
 import { deletePhoto, forgetStrays, listStrays, markStray, savePhotos } from '@/data/photos';
+import { endPicking, findPicking, type Picking, savePicking } from '@/data/picking';
 import { t } from '@/i18n';
 import { causeOf } from '@/lib/errors';
 import { filesOf, MOST_PHOTOS, photoFileName } from '@/lib/log/photos';
@@ -24,6 +24,8 @@ export interface Album {
   /** Removes the files of photos that have been deleted. */
   sweep(): Promise<void>;
 }
+
+type PickPhotos = (most: number) => Promise<string[] | 'denied'>;
 
 interface Needs {
   services: Services;
@@ -60,16 +62,18 @@ export function createAlbum({ services, storage, messages }: Needs): Album {
     return Math.max(MOST_PHOTOS - (stored?.photos.length ?? 0), 0);
   }
 
-  async function keep(bakeId: string, uri: string): Promise<void> {
+  /** Keeps one picture, and in the same transaction notes what is left to keep. */
+  async function keep(uri: string, left: Picking): Promise<void> {
     const id = newId();
     const fileUri = photoFileName(id);
     const [picture, thumbnail] = filesOf(fileUri);
     await withFiles([fileUri], async () => {
       const size = await photoFolder.addJpeg(uri, picture);
       await photoFolder.addJpeg(photoFolder.uriOf(fileUri), thumbnail);
-      await storage.save((sql) =>
-        savePhotos(sql, bakeId, [{ id, fileUri, takenAt: clock.now(), ...size }]),
-      );
+      await storage.save(async (sql) => {
+        await savePhotos(sql, left.bakeId, [{ id, fileUri, takenAt: clock.now(), ...size }]);
+        await savePicking(sql, left);
+      });
     });
   }
 
@@ -77,33 +81,40 @@ export function createAlbum({ services, storage, messages }: Needs): Album {
     messages.show(t('finish.photos.failed', { cause: causeOf(error) }));
   }
 
-  async function keepPicked(
-    bakeId: string,
-    pick: (most: number) => Promise<string[] | 'denied'>,
-  ): Promise<'denied' | undefined> {
+  async function keepPicked(bakeId: string, pick: PickPhotos): Promise<'denied' | undefined> {
     const room = await roomIn(bakeId);
-    await storage.write((sql) => setPicking(sql, bakeId));
-    const uris = await pick(room).finally(() => storage.write((sql) => setPicking(sql, null)));
+    await storage.write((sql) => savePicking(sql, { bakeId, uris: null }));
+    const uris = await pick(room);
     if (uris === 'denied') return uris;
 
     // Older Android pickers ignore the limit.
     if (uris.length > room) messages.show(t('finish.photos.tooMany', { most: MOST_PHOTOS }));
-    for (const uri of uris.slice(0, room)) await keep(bakeId, uri).catch(report);
+    const wanted = uris.slice(0, room);
+    await storage.write((sql) => savePicking(sql, { bakeId, uris: wanted }));
+    for (const [index, uri] of wanted.entries()) {
+      await keep(uri, { bakeId, uris: wanted.slice(index + 1) }).catch(report);
+    }
     uris.forEach(photoPicker.discard);
     return undefined;
+  }
+
+  async function addFrom(bakeId: string, pick: PickPhotos): Promise<'denied' | undefined> {
+    const outcome = await keepPicked(bakeId, pick).catch(report);
+    // If this fails, the next launch only returns to the bake's log.
+    await storage.write(endPicking).catch(console.warn);
+    return outcome;
   }
 
   const sweep = (): Promise<void> => queue.runExclusive(removeStrays);
 
   return {
     add: (bakeId, source) =>
-      keepPicked(
-        bakeId,
-        source === 'camera' ? photoPicker.fromCamera : photoPicker.fromLibrary,
-      ).catch(report),
+      addFrom(bakeId, source === 'camera' ? photoPicker.fromCamera : photoPicker.fromLibrary),
     async recover() {
-      const bakeId = await storage.read(findPickingBakeId);
-      if (bakeId) await keepPicked(bakeId, photoPicker.recover).catch(report);
+      const picking = await storage.read(findPicking);
+      if (!picking) return null;
+      const { bakeId, uris } = picking;
+      await addFrom(bakeId, async () => uris ?? photoPicker.recover());
       return bakeId;
     },
     remove: (photoId) => storage.save((sql) => deletePhoto(sql, photoId)).finally(sweep),

@@ -1,6 +1,12 @@
 import { BackupRefusal } from '@/data/backup/archive';
 import { type Backup, inspectBackup } from '@/data/backup/inspect';
-import { missingFiles, missingIds, restoreFiles, restoreRecords } from '@/data/backup/restore';
+import {
+  missingFiles,
+  missingIds,
+  missingVerdictIds,
+  restoreFiles,
+  restoreRecords,
+} from '@/data/backup/restore';
 import { writeBackup } from '@/data/backup/write';
 import { findSettings } from '@/data/settings';
 import { t } from '@/i18n';
@@ -43,6 +49,11 @@ interface Needs {
   preferences: Preferences;
 }
 
+/** The photos whose files a backup has. A phone that had lost a file couldn't put it in. */
+function picturesIn({ ids, archive }: Backup): string[] {
+  return [...ids.photo].filter((id) => archive.has(`photos/${photoFileName(id)}`));
+}
+
 export function createBackups({
   services,
   storage,
@@ -68,8 +79,9 @@ export function createBackups({
     const files = new Set(missingFiles(backup, photoFolder));
     return {
       recipes: (await missingIds(sql, backup, 'recipe')).size,
-      bakes: (await missingIds(sql, backup, 'bake')).size,
-      photos: [...backup.ids.photo].filter((id) => rows.has(id) || files.has(photoFileName(id)))
+      bakes:
+        (await missingIds(sql, backup, 'bake')).size + (await missingVerdictIds(sql, backup)).size,
+      photos: picturesIn(backup).filter((id) => rows.has(id) || files.has(photoFileName(id)))
         .length,
     };
   }
@@ -90,10 +102,10 @@ export function createBackups({
 
   async function offer(file: PickedFile): Promise<RestoreOffer> {
     const backup = await inspectBackup(file, services.sha256);
-    const { recipe, bake, photo } = backup.ids;
+    const { recipe, bake } = backup.ids;
     return {
       createdAt: backup.archive.createdAt,
-      holds: { recipes: recipe.size, bakes: bake.size, photos: photo.size },
+      holds: { recipes: recipe.size, bakes: bake.size, photos: picturesIn(backup).length },
       adds: await storage.read((sql) => additions(sql, backup)),
       async accept() {
         await restore(backup).catch((error) => report('restore', error));
@@ -111,6 +123,7 @@ export function createBackups({
         .catch((error) => report('export', error));
     },
     async pick() {
+      messages.dismiss();
       let file: PickedFile | null = null;
       try {
         file = await documents.pick();

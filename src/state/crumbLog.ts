@@ -11,7 +11,9 @@ import {
   stopWaiting,
 } from '@/data/logs';
 import type { Bake } from '@/lib/bake/types';
+import { notesProblem } from '@/lib/draft/read';
 import type { BakeRecord, HistoryEntry, Verdict } from '@/lib/log/types';
+import type { Sql } from '@/services/sql';
 
 import type { Album } from './album';
 import type { OpenBakes } from './openBakes';
@@ -29,7 +31,7 @@ export interface CrumbLog {
   keepDraft(bakeId: string, verdict: Verdict): Promise<boolean>;
   discardDraft(bakeId: string): Promise<boolean>;
   save(bake: Bake, verdict: Verdict): Promise<boolean>;
-  /** Takes a finished bake off Active bakes. It stays in the history, unrated. */
+  /** Takes a finished bake off Active bakes. It stays in the history, with any draft as its log. */
   dismiss(bakeId: string): Promise<boolean>;
   remove(bakeId: string): Promise<boolean>;
 }
@@ -38,6 +40,11 @@ interface Needs {
   storage: Storage;
   bakes: OpenBakes;
   album: Album;
+}
+
+async function settle(sql: Sql, bake: Bake, verdict: Verdict): Promise<void> {
+  await saveLog(sql, bake, { ...verdict, notes: verdict.notes.trim(), isWaiting: false });
+  await deleteDraft(sql, bake.id);
 }
 
 export function createCrumbLog({ storage, bakes, album }: Needs): CrumbLog {
@@ -57,12 +64,13 @@ export function createCrumbLog({ storage, bakes, album }: Needs): CrumbLog {
 
     keepDraft: (bakeId, verdict) => storage.saveUnwatched((sql) => saveDraft(sql, bakeId, verdict)),
     discardDraft: (bakeId) => storage.saveUnwatched((sql) => deleteDraft(sql, bakeId)),
-    save: (bake, verdict) =>
-      close(bake.id, async (sql) => {
-        await saveLog(sql, bake, { ...verdict, isWaiting: false });
-        await deleteDraft(sql, bake.id);
+    save: (bake, verdict) => close(bake.id, (sql) => settle(sql, bake, verdict)),
+    dismiss: (bakeId) =>
+      close(bakeId, async (sql) => {
+        const [record, draft] = [await findRecord(sql, bakeId), await findDraft(sql, bakeId)];
+        if (record && draft && !notesProblem(draft.notes)) await settle(sql, record.bake, draft);
+        else await stopWaiting(sql, bakeId);
       }),
-    dismiss: (bakeId) => close(bakeId, (sql) => stopWaiting(sql, bakeId)),
     remove: (bakeId) => close(bakeId, (sql) => deleteBake(sql, bakeId)).finally(album.sweep),
   };
 }

@@ -93,6 +93,16 @@ it('comes back with the notes and the photo after a kill behind the camera', asy
   expect(button('Photo 1 of 1')).toBeVisible();
 });
 
+it('keeps a photo that the app was killed in the middle of copying', async () => {
+  jest.spyOn(phone.photoFolder, 'addJpeg').mockReturnValueOnce(new Promise(() => {}));
+  await tap('Take photo');
+
+  forceQuit();
+  await openApp();
+
+  expect(button('Photo 1 of 1')).toBeVisible();
+});
+
 it('keeps what was typed while the loaf goes back in the oven', async () => {
   type('Notes', 'Pale');
 

@@ -218,7 +218,7 @@ describe('a record', () => {
     await phone.addLoggedBake(recipeId, { rating: 2 });
     await openRecord();
 
-    await tap('Best');
+    await tap('Best other');
 
     expect(screen.getByText('The one')).toBeVisible();
   });
@@ -227,7 +227,7 @@ describe('a record', () => {
     await phone.addLoggedBake(await phone.addRecipe({ name: 'Rye', steps: [handsOn('Stir', 5)] }));
     await openRecord();
 
-    await tap('Another bake');
+    await tap('Choose…');
     await tap(/Rye/);
 
     expect(screen.getByLabelText('Stir: Tue 2 Feb —, Mon 1 Feb 5 min')).toBeVisible();

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
@@ -12,6 +11,7 @@ import { daysBetween } from '@/lib/time';
 import { corner, size } from '@/theme';
 import { Callout } from '@/ui/Callout';
 import { Column, Row, Section } from '@/ui/layout';
+import { Pill } from '@/ui/Pill';
 import { Scroll } from '@/ui/Scroll';
 import { Stars } from '@/ui/Stars';
 import { Sticker } from '@/ui/Sticker';
@@ -56,16 +56,26 @@ export function Comparison({ left, right }: Record<'left' | 'right', BakeRecord>
 
 function Side({ record: { bake, log, photos } }: { record: BakeRecord }): ReactNode {
   const format = useFormat();
+  const [shown, setShown] = useState(photos.length - 1);
   return (
     <Column gap="xs" grow>
       <Sticker
         fill="well"
         shadow="softShadow"
         radius={corner.field + size.outline}
-        disabled={photos.length === 0}
-        onPress={() => router.push(`/bake/${bake.id}/photos`)}
+        disabled={photos.length < 2}
+        repeatable
+        onPress={() => setShown((shown + 1) % photos.length)}
       >
-        <Picture fileName={photos[0]?.fileUri ?? null} style={styles.square} />
+        <Picture fileName={photos[shown]?.fileUri ?? null} style={styles.square} />
+        {photos.length > 1 && (
+          <Row style={styles.count}>
+            <Pill
+              icon="forward"
+              label={t('record.photoOf', { number: shown + 1, total: photos.length })}
+            />
+          </Row>
+        )}
       </Sticker>
       <Text variant="captionStrong" color="muted">
         {format.date(log.finishedAt)} · {format.clock(log.finishedAt)}
@@ -92,4 +102,5 @@ function rowOf({ measure, name, values }: ComparedLine, format: Format): TableRo
 
 const styles = StyleSheet.create({
   square: { aspectRatio: 1 },
+  count: { position: 'absolute', right: 6, bottom: 6 },
 });

@@ -39,7 +39,7 @@ export function FinishBake({ bake, log: stored, photos, draft }: RecordWithDraft
   }
 
   async function save(): Promise<void> {
-    if (!(await log.save(bake, { ...verdict, notes: verdict.notes.trim() }))) return;
+    if (!(await log.save(bake, verdict))) return;
     haptics.success();
     guard.release();
     if (isWaiting) router.dismissTo(`/history?recipeId=${bake.recipeId}`);

@@ -1,10 +1,11 @@
 /** A backup's container: a ZIP file whose manifest has a checksum for each file in it. */
-import { strFromU8, strToU8, Zip, ZipPassThrough } from 'fflate';
-import { unzipRaw, type ZipEntry } from 'unzipit';
+import { strFromU8, strToU8, Zip, ZipDeflate } from 'fflate';
 import * as z from 'zod';
 
 import { causeOf } from '@/lib/errors';
 import type { Append, PickedFile, Sha256 } from '@/services/documents';
+
+import { listZip, type ZipEntry } from './unzip';
 
 const MANIFEST = 'loafclock.json';
 const FORMAT = 'loafclock-backup';
@@ -30,7 +31,6 @@ export interface ArchiveWriter {
   finish(createdAt: number): Promise<void>;
 }
 
-/** Files are stored as they are: photos are most of a backup, and they don't compress. */
 export function createArchive(append: Append, sha256: Sha256): ArchiveWriter {
   const files = new Map<string, string>();
   const chunks: Uint8Array[] = [];
@@ -50,7 +50,8 @@ export function createArchive(append: Append, sha256: Sha256): ArchiveWriter {
 
   async function add(name: string, bytes: Uint8Array): Promise<void> {
     files.set(name, await sha256(bytes));
-    const entry = new ZipPassThrough(name);
+    // Photos don't compress, hence level 0. Java's ZIP reader refuses a streamed entry that is only stored.
+    const entry = new ZipDeflate(name, { level: 0 });
     zip.add(entry);
     entry.push(bytes, true);
     flush();
@@ -121,16 +122,12 @@ export async function openArchive(file: PickedFile, sha256: Sha256): Promise<Arc
 async function listEntries(file: PickedFile): Promise<ZipEntry[]> {
   if (file.size > MOST_BYTES) throw new BackupRefusal('oversized');
   if (strFromU8(await file.read(0, 2)) !== 'PK') throw new BackupRefusal('foreign');
-  const { entries } = await unzipRaw({ getLength: async () => file.size, read: file.read }).catch(
-    refuseAsDamaged,
-  );
-  return entries;
+  return listZip(file).catch(refuseAsDamaged);
 }
 
 async function bytesOf(entry: ZipEntry): Promise<Uint8Array> {
-  if (Math.max(entry.size, entry.compressedSize) > MOST_BYTES_A_FILE)
-    throw new BackupRefusal('oversized');
-  return new Uint8Array(await entry.arrayBuffer().catch(refuseAsDamaged));
+  if (entry.size > MOST_BYTES_A_FILE) throw new BackupRefusal('oversized');
+  return entry.read().catch(refuseAsDamaged);
 }
 
 function parse<Value>(name: string, bytes: Uint8Array, schema: z.ZodType<Value>): Value {

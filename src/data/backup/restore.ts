@@ -4,7 +4,7 @@ import type { PhotoFolder } from '@/services/photos';
 import type { Sql } from '@/services/sql';
 
 import { saveBake } from '../bakes';
-import { saveLog } from '../logs';
+import { listBlankLogIds, saveLog } from '../logs';
 import { savePhotos } from '../photos';
 import { saveRecipe } from '../recipes';
 import { listIds } from '../rows';
@@ -19,6 +19,11 @@ export async function missingIds(
 ): Promise<Set<string>> {
   const present = new Set(await listIds(sql, table));
   return new Set([...backup.ids[table]].filter((id) => !present.has(id)));
+}
+
+/** Bakes that are on the phone with an empty log, and in the backup with a filled one. */
+export async function missingVerdictIds(sql: Sql, backup: Backup): Promise<Set<string>> {
+  return new Set((await listBlankLogIds(sql)).filter((id) => backup.judgedIds.has(id)));
 }
 
 /** A file's name is made from its photo's id, never taken from a path in the archive. */
@@ -49,13 +54,12 @@ export async function restoreRecords(sql: Sql, backup: Backup, newId: () => stri
   }
 
   const bakeIds = await missingIds(sql, backup, 'bake');
+  const verdictIds = await missingVerdictIds(sql, backup);
   const photoIds = await missingIds(sql, backup, 'photo');
   for (const name of archive.namesIn('bakes')) {
     for (const { bake, log, photos } of await archive.readJson(name, bakesSchema)) {
-      if (bakeIds.has(bake.id)) {
-        await saveBake(sql, bake);
-        if (log) await saveLog(sql, bake, log);
-      }
+      if (bakeIds.has(bake.id)) await saveBake(sql, bake);
+      if (log && (bakeIds.has(bake.id) || verdictIds.has(bake.id))) await saveLog(sql, bake, log);
       await savePhotos(
         sql,
         bake.id,

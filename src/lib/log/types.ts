@@ -48,6 +48,6 @@ export interface HistoryEntry extends BakeLog {
   bakeId: string;
   name: string;
   hydration: number | null;
-  /** The file of its first photo. */
+  /** The file of its latest photo, which is the likeliest to show the loaf cut. */
   cover: string | null;
 }
