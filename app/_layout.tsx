@@ -22,6 +22,10 @@ const TASKS = [
   'bake/[id]/reschedule',
   'bake/[id]/finish',
   'bake/[id]/again',
+  'bake/[id]/add-photos',
+  'plus',
+  'privacy',
+  'terms',
 ];
 
 export default function RootLayout(): ReactNode {

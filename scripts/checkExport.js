@@ -23,6 +23,13 @@ for (const platform of ['ios', 'android']) {
     [],
   );
 
+  const bytecode = fs.readFileSync(path.join(OUTPUT, bundle), 'latin1');
+  assert.doesNotMatch(
+    bytecode,
+    /FakeBilling|hasHadTrial|Grant Plus/,
+    'The fake store is in the bundle',
+  );
+
   const files = new Set([bundle, ...assets.map((asset) => asset.path)]);
   const bytes = [...files].reduce(
     (sum, file) => sum + fs.statSync(path.join(OUTPUT, file)).size,

@@ -116,6 +116,7 @@ it('check 8: tapping a step shows its length, its offset and the time to the end
 });
 
 it('check 9: a finished bake goes into the history with its photos and rating', async () => {
+  phone.billing.grant();
   await openRunningBake();
   await wait(600);
 
@@ -131,6 +132,15 @@ it('check 9: a finished bake goes into the history with its photos and rating', 
     uri: `file:///photos/${photos[1].id}.thumb.jpg`,
   });
   expect(screen.getByRole('img', { name: '4 stars' })).toBeVisible();
+});
+
+it('check 10: a free baker with three recipes meets the Paywall at New recipe', async () => {
+  for (const name of ['Rye', 'Miche', 'Focaccia']) await phone.addRecipe({ name });
+  await openApp();
+
+  await tap('New recipe');
+
+  expect(screen.getByRole('heading', { name: 'Add another recipe with Plus' })).toBeVisible();
 });
 
 it('check 11: without permission there is a banner, and the countdown still runs', async () => {

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { RecipeEditor } from '@/components/editor/RecipeEditor';
+import { Gated } from '@/components/plus/Gated';
 
 export default function NewRecipeRoute(): ReactNode {
-  return <RecipeEditor />;
+  return (
+    <Gated gate="recipe">
+      <RecipeEditor />
+    </Gated>
+  );
 }

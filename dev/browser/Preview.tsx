@@ -7,6 +7,8 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 
 import { FakeNotifier } from '../../test/fakes/FakeNotifier';
+import { BillingControls } from '../BillingControls';
+import { FakeBilling } from '../FakeBilling';
 import { Panel } from '../Panel';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { CameraControls } from './CameraControls';
@@ -18,7 +20,9 @@ import { browserPhotoFolder, browserPhotoPicker, loadPhotoFolder } from './photo
 
 const clock = { ...deviceClock, now: (): number => Date.now() + dials.getState().clockAheadMs };
 const notifier = new FakeNotifier(clock.now);
+const billing = new FakeBilling(clock.now);
 const app = createApp({
+  billing,
   connect: () => loadPhotoFolder().then(connect),
   sha256,
   photoPicker: browserPhotoPicker,
@@ -38,6 +42,7 @@ export function Preview(): ReactNode {
       <Root app={app} />
       <Panel>
         <ClockControls app={app} />
+        <BillingControls billing={billing} />
         <CameraControls />
         <NoticeControls app={app} notifier={notifier} />
       </Panel>

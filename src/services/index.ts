@@ -1,3 +1,4 @@
+import type { BillingService } from './billing';
 import type { Clock } from './clock';
 import type { Documents, Sha256 } from './documents';
 import type { Notifier } from './notifier';
@@ -12,6 +13,7 @@ export interface Services {
   clock: Clock;
   sha256: Sha256;
   notifier: Notifier;
+  billing: BillingService;
   photoPicker: PhotoPicker;
   photoFolder: PhotoFolder;
   documents: Documents;

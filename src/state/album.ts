@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand';
 
 import { findStoredBakes } from '@/data/logs';
 import { deletePhoto, forgetStrays, listStrays, markStray, savePhotos } from '@/data/photos';
@@ -15,7 +16,8 @@ export type PhotoSource = 'camera' | 'library';
 
 /** Crumb photos. It sees to it that no row is without its file, and no file without its row. */
 export interface Album {
-  add(bakeId: string, source: PhotoSource): Promise<'denied' | undefined>;
+  store: StoreApi<{ isCameraDenied: boolean }>;
+  add(bakeId: string, source: PhotoSource): Promise<void>;
   /** Adds what was picked while the app was dead. Gives the bake that the baker was logging. */
   recover(): Promise<string | null>;
   remove(photoId: string): Promise<boolean>;
@@ -35,6 +37,7 @@ interface Needs {
 
 export function createAlbum({ services, storage, messages }: Needs): Album {
   const { photoPicker, photoFolder, clock, newId } = services;
+  const store = createStore(() => ({ isCameraDenied: false }));
   // A sweep must not come between a file and its row.
   const queue = new Mutex();
 
@@ -77,15 +80,16 @@ export function createAlbum({ services, storage, messages }: Needs): Album {
     });
   }
 
-  function report(error: unknown): undefined {
+  function report(error: unknown): void {
     messages.show(t('finish.photos.failed', { cause: causeOf(error) }));
   }
 
-  async function keepPicked(bakeId: string, pick: PickPhotos): Promise<'denied' | undefined> {
+  async function keepPicked(bakeId: string, pick: PickPhotos): Promise<void> {
     const room = await roomIn(bakeId);
     await storage.write((sql) => savePicking(sql, { bakeId, uris: null }));
     const uris = await pick(room);
-    if (uris === 'denied') return uris;
+    store.setState({ isCameraDenied: uris === 'denied' });
+    if (uris === 'denied') return;
 
     // Older Android pickers ignore the limit.
     if (uris.length > room) messages.show(t('finish.photos.tooMany', { most: MOST_PHOTOS }));
@@ -95,19 +99,18 @@ export function createAlbum({ services, storage, messages }: Needs): Album {
       await keep(uri, { bakeId, uris: wanted.slice(index + 1) }).catch(report);
     }
     uris.forEach(photoPicker.discard);
-    return undefined;
   }
 
-  async function addFrom(bakeId: string, pick: PickPhotos): Promise<'denied' | undefined> {
-    const outcome = await keepPicked(bakeId, pick).catch(report);
+  async function addFrom(bakeId: string, pick: PickPhotos): Promise<void> {
+    await keepPicked(bakeId, pick).catch(report);
     // If this fails, the next launch only returns to the bake's log.
     await storage.write(endPicking).catch(console.warn);
-    return outcome;
   }
 
   const sweep = (): Promise<void> => queue.runExclusive(removeStrays);
 
   return {
+    store,
     add: (bakeId, source) =>
       addFrom(bakeId, source === 'camera' ? photoPicker.fromCamera : photoPicker.fromLibrary),
     async recover() {

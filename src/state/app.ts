@@ -11,6 +11,7 @@ import { createOpenBakes, type OpenBakes } from './openBakes';
 import { createPreferences, type Preferences } from './preferences';
 import { createRecipeBook, type RecipeBook } from './recipeBook';
 import { createStorage, type Storage } from './storage';
+import { createSubscription, type Subscription } from './subscription';
 import { createTicker, type Ticker } from './ticker';
 
 /** The whole app but its screens. It lives outside React, so it works with none mounted. */
@@ -26,6 +27,7 @@ export interface App {
   album: Album;
   backups: Backups;
   notices: Notices;
+  subscription: Subscription;
   launch: Launch;
   enterForeground(): Promise<void>;
   leaveForeground(): void;
@@ -38,8 +40,10 @@ export function createApp(services: Services): App {
   const preferences = createPreferences(storage);
   const bakes = createOpenBakes(storage, ticker, services.newId);
   const album = createAlbum({ services, storage, messages });
+  const subscription = createSubscription({ services, storage, messages });
   const launch = createLaunch(async () => {
     await preferences.load();
+    await subscription.load();
     await bakes.load();
     void album.sweep();
   });
@@ -49,6 +53,7 @@ export function createApp(services: Services): App {
   return {
     ...core,
     notices,
+    subscription,
     recipes: createRecipeBook(core),
     log: createCrumbLog(core),
     backups: createBackups(core),
@@ -56,7 +61,9 @@ export function createApp(services: Services): App {
     async enterForeground() {
       ticker.readPhone();
       ticker.start();
-      if (await launch.open()) await notices.refresh();
+      if (!(await launch.open())) return;
+      void subscription.refresh();
+      await notices.refresh();
     },
     leaveForeground: ticker.stop,
   };

@@ -12,6 +12,7 @@ type Look = Pick<StickerProps, 'fill' | 'shadow'> & { text: ColorName };
 
 const LOOKS = {
   main: { fill: 'crust', text: 'ink', shadow: 'shadow' },
+  paid: { fill: 'fig', text: 'onFig', shadow: 'shadow' },
   plain: { fill: 'card', text: 'text', shadow: 'shadow' },
   quiet: { fill: 'card', text: 'text' },
   danger: { fill: 'card', text: 'crustText' },

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { size, space } from '@/theme';
 
@@ -17,9 +16,9 @@ export interface SwitchRowProps {
   onChange: (value: boolean) => unknown;
 }
 
-/** A row of a flush card. The whole row is the switch; the one drawn in it is only a picture. */
+/** A row of a flush card. The whole row is the switch. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactNode {
-  const { mint, line, cream } = usePalette();
+  const { mint, well, outline, cream } = usePalette();
   return (
     <Touchable
       role="switch"
@@ -33,13 +32,14 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       style={rowStyles.row}
     >
       <RowLabel label={label} hint={hint} />
-      <View aria-hidden style={rowStyles.inert}>
-        <Switch
-          value={value}
-          color={mint}
-          thumbColor={cream}
-          trackColor={{ true: mint, false: line }}
-        />
+      <View
+        style={[
+          styles.track,
+          value && styles.on,
+          { backgroundColor: value ? mint : well, borderColor: outline },
+        ]}
+      >
+        <View style={[styles.knob, { backgroundColor: cream, borderColor: outline }]} />
       </View>
     </Touchable>
   );
@@ -67,5 +67,10 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  inert: { pointerEvents: 'none' },
+});
+
+const styles = StyleSheet.create({
+  track: { width: 52, padding: 2, borderRadius: 16, borderWidth: size.outline },
+  on: { alignItems: 'flex-end' },
+  knob: { width: 24, height: 24, borderRadius: 12, borderWidth: size.outline },
 });

@@ -21,6 +21,7 @@ import Download from 'lucide-react-native/icons/download';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Egg from 'lucide-react-native/icons/egg';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Grip from 'lucide-react-native/icons/grip';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
@@ -64,6 +65,7 @@ export const ICONS = {
   edit: Pencil,
   egg: Egg,
   expand: ChevronDown,
+  external: ExternalLink,
   forward: ChevronRight,
   grains: Grip,
   hand: Hand,

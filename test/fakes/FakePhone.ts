@@ -4,6 +4,7 @@ import { createApp } from '@/state/app';
 import { FakeDisk } from './FakeDisk';
 import { FakeNotifier } from './FakeNotifier';
 import { FakeDocuments, FakePhotoFolder, FakePhotoPicker, sha256 } from './FakePhotos';
+import { FakeBilling } from '../../dev/FakeBilling';
 import { at, idSource, loaf } from '../support/builders';
 
 const { setImmediate } = jest.requireActual('node:timers');
@@ -18,6 +19,7 @@ export class FakePhone {
   uses24Hours = true;
   disk = new FakeDisk();
   notifier = new FakeNotifier(() => this.now);
+  billing = new FakeBilling(() => this.now);
   photoPicker = new FakePhotoPicker();
   photoFolder = new FakePhotoFolder();
   documents = new FakeDocuments();
@@ -38,6 +40,7 @@ export class FakePhone {
       },
       sha256,
       notifier: this.notifier,
+      billing: this.billing,
       photoPicker: this.photoPicker,
       photoFolder: this.photoFolder,
       documents: this.documents,

@@ -15,6 +15,7 @@ import {
 
 let bakeId;
 beforeEach(async () => {
+  phone.billing.grant();
   bakeId = await phone.addBake(await phone.addRecipe());
   await phone.pass(601);
   await openApp(`/bake/${bakeId}/finish`);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RouteRecord } from '@/components/log/RouteRecord';
+import { Gated } from '@/components/plus/Gated';
 import { Scheduler } from '@/components/schedule/Scheduler';
 import { useApp } from '@/hooks/useApp';
 import { asBaked } from '@/lib/log/asBaked';
@@ -10,7 +11,9 @@ export default function BakeAgainRoute(): ReactNode {
   return (
     <RouteRecord task>
       {({ bake }) => (
-        <Scheduler recipeId={bake.recipeId} recipe={asBaked(bake)} onConfirm={bakes.schedule} />
+        <Gated gate="bake">
+          <Scheduler recipeId={bake.recipeId} recipe={asBaked(bake)} onConfirm={bakes.schedule} />
+        </Gated>
       )}
     </RouteRecord>
   );

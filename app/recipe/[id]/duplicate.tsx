@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RecipeEditor } from '@/components/editor/RecipeEditor';
+import { Gated } from '@/components/plus/Gated';
 import { RouteRecipe } from '@/components/recipe/RouteRecipe';
 import { t } from '@/i18n';
 import { LIMITS } from '@/lib/recipe/limits';
@@ -13,7 +14,11 @@ function nameOfCopy(name: string): string {
 export default function DuplicateRecipeRoute(): ReactNode {
   return (
     <RouteRecipe task>
-      {(recipe) => <RecipeEditor start={{ ...recipe, name: nameOfCopy(recipe.name) }} />}
+      {(recipe) => (
+        <Gated gate="recipe">
+          <RecipeEditor start={{ ...recipe, name: nameOfCopy(recipe.name) }} />
+        </Gated>
+      )}
     </RouteRecipe>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Gated } from '@/components/plus/Gated';
 import { RouteRecipe } from '@/components/recipe/RouteRecipe';
 import { Scheduler } from '@/components/schedule/Scheduler';
 import { useApp } from '@/hooks/useApp';
@@ -10,7 +11,9 @@ export default function ScheduleRoute(): ReactNode {
   return (
     <RouteRecipe task>
       {(recipe) => (
-        <Scheduler recipeId={recipe.id} recipe={contentOf(recipe)} onConfirm={bakes.schedule} />
+        <Gated gate="bake">
+          <Scheduler recipeId={recipe.id} recipe={contentOf(recipe)} onConfirm={bakes.schedule} />
+        </Gated>
       )}
     </RouteRecipe>
   );

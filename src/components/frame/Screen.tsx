@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -29,6 +29,14 @@ export interface ScreenProps {
 export function leaveScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** For leaving after slow work: it does nothing if the baker has left already. */
+export function useLeave(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) leaveScreen();
+  };
 }
 
 export function Screen({

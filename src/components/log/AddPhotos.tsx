@@ -1,8 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
+import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
 import { useBusy } from '@/hooks/useBusy';
+import { useMayAdd } from '@/hooks/usePlus';
 import { t } from '@/i18n';
 import { MOST_PHOTOS } from '@/lib/log/photos';
 import type { StoredBake } from '@/lib/log/types';
@@ -16,10 +19,12 @@ import { PhotoGrid } from './PhotoGrid';
 export function AddPhotos({ bake, photos }: Pick<StoredBake, 'bake' | 'photos'>): ReactNode {
   const { album } = useApp();
   const [busy, run] = useBusy<PhotoSource>();
-  const [isCameraDenied, setCameraDenied] = useState(false);
+  const { isCameraDenied } = useStore(album.store);
+  const mayAdd = useMayAdd('photo');
 
   async function add(source: PhotoSource): Promise<void> {
-    setCameraDenied((await run(source, () => album.add(bake.id, source))) === 'denied');
+    if (mayAdd) await run(source, () => album.add(bake.id, source));
+    else router.push(`/bake/${bake.id}/add-photos?source=${source}`);
   }
 
   return (

@@ -4,8 +4,11 @@ import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
 import { Scroll } from '@/ui/Scroll';
 
+import { AboutRows } from './About';
 import { BackupRows } from './BackupRows';
+import { PlusRows } from './PlusRows';
 import { ReminderCheck, ReminderSwitches } from './Reminders';
+import { Units } from './Units';
 import { TabScreen } from '../frame/TabScreen';
 import { useSeriousObstacle } from '../notices/NoticeTrouble';
 
@@ -20,7 +23,10 @@ export function SettingsList(): ReactNode {
       <Scroll>
         <ReminderSwitches />
         <ReminderCheck />
+        <Units />
+        <PlusRows />
         <BackupRows />
+        <AboutRows />
       </Scroll>
     </TabScreen>
   );

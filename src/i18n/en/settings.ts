@@ -4,4 +4,8 @@ export const settings = {
   stepStart: { label: 'Step start', hint: 'As each step begins, and when the bread is ready' },
   warning: { label: '5-minute warning', hint: 'Before steps of 5 minutes or more' },
   check: 'Reminder check',
+  units: 'Units',
+  weights: 'Weights',
+  clock24: '24-hour clock',
+  subscription: 'Subscription',
 } as const;

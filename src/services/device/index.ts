@@ -10,7 +10,8 @@ import { sha256 } from './sha256';
 import { connect } from './sql';
 import { DeviceTimePicker } from './TimePicker';
 
-export function createDeviceServices(): Services {
+/** Billing is left to the entry point, because a dev build has a stand-in for it. */
+export function createDeviceServices(): Omit<Services, 'billing'> {
   return {
     connect,
     newId: randomUUID,
