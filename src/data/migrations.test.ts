@@ -35,6 +35,8 @@ it('opens a recipe from the first version', async () => {
     name: 'Rye',
     notes: 'Dark',
     starterHydration: 80,
+    loaves: 1,
+    writtenForC: 24,
     createdAt: 1,
     updatedAt: 2,
     ingredients: SNAPSHOT.ingredients,
@@ -45,7 +47,7 @@ it('opens a recipe from the first version', async () => {
 it('opens a logged bake from the first version', async () => {
   const { bake, log, photos } = await upgradedFromVersion1().read((sql) => findRecord(sql, 'b'));
 
-  expect(bake.recipeSnapshot).toEqual(SNAPSHOT);
+  expect(bake.recipeSnapshot).toEqual({ ...SNAPSHOT, loaves: 1, writtenForC: 24 });
   expect(log).toEqual({
     finishedAt: 3_600_000,
     isWaiting: false,
@@ -62,5 +64,8 @@ it('keeps the settings of the first version', async () => {
     clock24: false,
     notifyStepStart: true,
     notifyWarning: false,
+    temperatureUnit: 'C',
+    sleep: { from: '23:00', to: '06:00', days: [1, 2, 3, 4, 5, 6, 7] },
+    away: [],
   });
 });

@@ -137,4 +137,18 @@ export const MIGRATIONS: string[] = [
 
   // 3: the pictures that have been picked but not kept yet.
   `ALTER TABLE openPicker ADD COLUMN uris TEXT NOT NULL DEFAULT 'null';`,
+
+  // 4: loaves, temperatures, where a rest is spent, and busy hours.
+  `
+  ALTER TABLE recipe ADD COLUMN loaves INTEGER NOT NULL DEFAULT 1;
+  ALTER TABLE recipe ADD COLUMN writtenForC REAL NOT NULL DEFAULT 24;
+  ALTER TABLE step ADD COLUMN place TEXT CHECK (place IN ('counter', 'fridge'));
+  ALTER TABLE bake ADD COLUMN doughTempC REAL;
+  UPDATE bake SET recipeSnapshot = json_set(recipeSnapshot, '$.loaves', 1, '$.writtenForC', 24);
+
+  ALTER TABLE settings ADD COLUMN temperatureUnit TEXT NOT NULL DEFAULT 'C';
+  ALTER TABLE settings ADD COLUMN sleep TEXT NOT NULL
+    DEFAULT '{"from":"23:00","to":"06:00","days":[1,2,3,4,5,6,7]}';
+  ALTER TABLE settings ADD COLUMN away TEXT NOT NULL DEFAULT '[]';
+  `,
 ];

@@ -1,12 +1,13 @@
 import { hydrationPercent } from '@/lib/formula/hydration';
 import { totalMinutes } from '@/lib/recipe/recipe';
-import type { Ingredient, Recipe, RecipeSummary, Step } from '@/lib/recipe/types';
+import type { Ingredient, Recipe, RecipeSummary, RestPlace, Step } from '@/lib/recipe/types';
 import { searchable } from '@/lib/search';
 import type { Sql } from '@/services/sql';
 
 import { matching, type Page, putRows } from './rows';
 
 interface StepRow extends Pick<Step, 'title' | 'durationMin' | 'type' | 'note'> {
+  place: RestPlace | null;
   shortestMin: number | null;
   longestMin: number | null;
 }
@@ -33,7 +34,8 @@ export async function saveRecipe(sql: Sql, recipe: Recipe, newId: () => string):
 
 export async function findRecipe(sql: Sql, id: string): Promise<Recipe | null> {
   const [fields] = await sql.all<Omit<Recipe, 'ingredients' | 'steps'>>(
-    'SELECT id, name, notes, starterHydration, createdAt, updatedAt FROM recipe WHERE id = ?',
+    `SELECT id, name, notes, starterHydration, loaves, writtenForC, createdAt, updatedAt
+     FROM recipe WHERE id = ?`,
     [id],
   );
   if (!fields) return null;
@@ -42,7 +44,7 @@ export async function findRecipe(sql: Sql, id: string): Promise<Recipe | null> {
     [id],
   );
   const steps = await sql.all<StepRow>(
-    `SELECT title, durationMin, type, note, shortestMin, longestMin
+    `SELECT title, durationMin, type, place, note, shortestMin, longestMin
      FROM step WHERE recipeId = ? ORDER BY position`,
     [id],
   );
@@ -85,10 +87,20 @@ export function deleteRecipe(sql: Sql, id: string): Promise<void> {
   return sql.run('DELETE FROM recipe WHERE id = ?', [id]);
 }
 
-function toStepRow({ shortestMin, longestMin, ...step }: Step): StepRow {
-  return { ...step, shortestMin: shortestMin ?? null, longestMin: longestMin ?? null };
+function toStepRow({ place, shortestMin, longestMin, ...step }: Step): StepRow {
+  return {
+    ...step,
+    place: place ?? null,
+    shortestMin: shortestMin ?? null,
+    longestMin: longestMin ?? null,
+  };
 }
 
-function fromStepRow({ shortestMin, longestMin, ...step }: StepRow): Step {
-  return { ...step, shortestMin: shortestMin ?? undefined, longestMin: longestMin ?? undefined };
+function fromStepRow({ place, shortestMin, longestMin, ...step }: StepRow): Step {
+  return {
+    ...step,
+    place: place ?? undefined,
+    shortestMin: shortestMin ?? undefined,
+    longestMin: longestMin ?? undefined,
+  };
 }

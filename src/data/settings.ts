@@ -6,6 +6,9 @@ import { putRows } from './rows';
 type SettingsRow = {
   id: 1;
   units: Settings['units'];
+  temperatureUnit: Settings['temperatureUnit'];
+  sleep: string;
+  away: string;
   clock24: number | null;
   notifyStepStart: number;
   notifyWarning: number;
@@ -16,6 +19,9 @@ export async function findSettings(sql: Sql): Promise<Settings> {
   if (!row) return DEFAULT_SETTINGS;
   return {
     units: row.units,
+    temperatureUnit: row.temperatureUnit,
+    sleep: JSON.parse(row.sleep),
+    away: JSON.parse(row.away),
     clock24: row.clock24 === null ? null : Boolean(row.clock24),
     notifyStepStart: Boolean(row.notifyStepStart),
     notifyWarning: Boolean(row.notifyWarning),
@@ -26,6 +32,9 @@ export function saveSettings(sql: Sql, settings: Settings): Promise<void> {
   const row: SettingsRow = {
     id: 1,
     units: settings.units,
+    temperatureUnit: settings.temperatureUnit,
+    sleep: JSON.stringify(settings.sleep),
+    away: JSON.stringify(settings.away),
     clock24: settings.clock24 === null ? null : Number(settings.clock24),
     notifyStepStart: Number(settings.notifyStepStart),
     notifyWarning: Number(settings.notifyWarning),

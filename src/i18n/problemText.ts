@@ -9,6 +9,7 @@ const LIMIT_WORDS = {
   notesLength: writeNumber(LIMITS.notesLength),
   mostGrams: writeNumber(LIMITS.grams.max),
   longestStep: writeDuration(LIMITS.stepMinutes.max),
+  mostLoaves: LIMITS.loaves.max,
   wettestStarter: LIMITS.starterHydration.max,
 };
 

@@ -8,11 +8,11 @@ import {
   type IngredientLine,
   stepLine,
   type StepLine,
+  type Units,
   withTidyDuration,
   withTidyWeight,
 } from '@/lib/draft/draft';
 import { type DraftReading, readDraft, type ReadOptions } from '@/lib/draft/read';
-import type { WeightUnit } from '@/lib/input/weight';
 import { LIMITS } from '@/lib/recipe/limits';
 import type { Step } from '@/lib/recipe/types';
 
@@ -51,14 +51,14 @@ export interface Editor {
   submit(): DraftReading;
 }
 
-export function createEditor(initial: Draft, unit: WeightUnit, messages: Messages): Editor {
+export function createEditor(initial: Draft, units: Units, messages: Messages): Editor {
   const store = createStore<EditorState>(() => ({
     draft: initial,
     hasTriedSaving: false,
     openKey: null,
     cursorKey: null,
   }));
-  const options: ReadOptions = { unit, nameOfKind: (kind) => t(`recipe.kind.${kind}`) };
+  const options: ReadOptions = { ...units, nameOfKind: (kind) => t(`recipe.kind.${kind}`) };
   const asOpened = JSON.stringify(initial);
   const draft = (): Draft => store.getState().draft;
 
@@ -100,7 +100,9 @@ export function createEditor(initial: Draft, unit: WeightUnit, messages: Message
     changeStep: (key, changes) => change({ steps: updated(draft().steps, key, () => changes) }),
     tidy: (key) =>
       change({
-        ingredients: updated(draft().ingredients, key, (line) => withTidyWeight(line, unit)),
+        ingredients: updated(draft().ingredients, key, (line) =>
+          withTidyWeight(line, options.units),
+        ),
         steps: updated(draft().steps, key, withTidyDuration),
       }),
     addIngredient,

@@ -32,10 +32,11 @@ beforeEach(async () => {
 
 /** Ingredient and step rows get new ids whenever their recipe is saved. */
 function records(phone) {
-  const { ingredient, step, entitlement, ...others } = phone.disk.dump();
+  const { ingredient, step, bake, entitlement, ...others } = phone.disk.dump();
   const withoutIds = (rows) =>
     rows.map(({ id, ...row }) => row).sort((a, b) => a.position - b.position);
-  return { ...others, ingredient: withoutIds(ingredient), step: withoutIds(step) };
+  const bakes = bake.map((row) => ({ ...row, recipeSnapshot: JSON.parse(row.recipeSnapshot) }));
+  return { ...others, bakes, ingredient: withoutIds(ingredient), step: withoutIds(step) };
 }
 
 /** The backup with one JSON file changed, and its checksum put right. */

@@ -25,6 +25,8 @@ export function loaf(changes = {}) {
     name: 'Country loaf',
     notes: '',
     starterHydration: 100,
+    loaves: 1,
+    writtenForC: 24,
     ingredients: [
       { name: 'Flour', grams: 500, kind: 'flour' },
       { name: 'Water', grams: 350, kind: 'water' },

@@ -40,7 +40,7 @@ function Ingredients(): ReactNode {
   const editor = useEditor();
   const lines = useEditorState(({ draft }) => draft.ingredients);
   const hasMuchOther = useEditorState(({ draft }) => {
-    const dough = doughOf(draft, editor.options.unit);
+    const dough = doughOf(draft, editor.options.units);
     return dough !== null && isEnriched(dough.ingredients, dough.starterHydration);
   });
 

@@ -14,7 +14,7 @@ export interface DetailFieldProps extends FieldProps {
 export function DetailField({ field, ...rest }: DetailFieldProps): ReactNode {
   const editor = useEditor();
   const text = useEditorState(({ draft }) => draft[field]);
-  const problem = useEditorState(({ draft }) => readDetails(draft).problems[field]);
+  const problem = useEditorState(({ draft }) => readDetails(draft, editor.options).problems[field]);
   const { errorOf, setTyping } = useFieldErrors({ text }, { text: problem });
   return (
     <Field

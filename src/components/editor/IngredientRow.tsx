@@ -35,7 +35,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
       badge={badgeOf(kindOf(line))}
       onBadgePress={() => editor.showOptions(line.key)}
       errors={[errorOf('name'), errorOf('weight'), errorOf('kind')]}
-      hint={understoodAs(line.weight, withTidyWeight(line, editor.options.unit).weight)}
+      hint={understoodAs(line.weight, withTidyWeight(line, editor.options.units).weight)}
       options={<IngredientOptions line={line} />}
       needsOptions={Boolean(errorOf('kind'))}
     >
@@ -52,7 +52,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
         }}
         amount={{
           label: t('editor.weightOf', { line: name }),
-          placeholder: t(`editor.unit.${editor.options.unit}`),
+          placeholder: t(`editor.unit.${editor.options.units}`),
           value: line.weight,
           invalid: Boolean(errorOf('weight')),
           onChangeText: (weight) =>

@@ -31,9 +31,9 @@ export interface RecipeEditorProps {
 
 export function RecipeEditor({ original, start = original }: RecipeEditorProps): ReactNode {
   const { recipes, messages } = useApp();
-  const { units } = useSettings();
+  const units = useSettings();
   const [editor] = useState(() =>
-    createEditor(start ? draftOf(start, units) : blankDraft(), units, messages),
+    createEditor(start ? draftOf(start, units) : blankDraft(units), units, messages),
   );
   const guard = useLeaveGuard(useStore(editor.store, editor.hasChanges));
   const list = useRef<EditorListHandle>(null);

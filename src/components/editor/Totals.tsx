@@ -10,9 +10,9 @@ import { Text } from '@/ui/Text';
 import { useEditor, useEditorState } from './useEditor';
 
 export function Totals(): ReactNode {
-  const { unit } = useEditor().options;
+  const { units } = useEditor().options;
   const hydration = useEditorState(({ draft }) => {
-    const dough = doughOf(draft, unit);
+    const dough = doughOf(draft, units);
     return dough && hydrationPercent(dough.ingredients, dough.starterHydration);
   });
   const steps = useEditorState(({ draft }) => draft.steps);

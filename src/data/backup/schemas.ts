@@ -7,7 +7,7 @@ import { photoFileName } from '@/lib/log/photos';
 import { CRUMB_TAGS, type StoredBake } from '@/lib/log/types';
 import { PLAN_MODES } from '@/lib/planning/plan';
 import { type Bounds, LIMITS } from '@/lib/recipe/limits';
-import { INGREDIENT_KINDS, type Recipe, STEP_TYPES } from '@/lib/recipe/types';
+import { INGREDIENT_KINDS, type Recipe, REST_PLACES, STEP_TYPES } from '@/lib/recipe/types';
 import type { Settings } from '@/lib/settings';
 
 const within = ({ min, max }: Bounds): z.ZodNumber => z.number().min(min).max(max);
@@ -26,6 +26,7 @@ const step = z.object({
   title: name,
   durationMin: minutes,
   type,
+  place: z.enum(REST_PLACES).optional(),
   note: notes,
   shortestMin: minutes.optional(),
   longestMin: minutes.optional(),
@@ -35,6 +36,8 @@ const content = z.object({
   name,
   notes,
   starterHydration: within(LIMITS.starterHydration),
+  loaves: within(LIMITS.loaves).int(),
+  writtenForC: within(LIMITS.doughCelsius),
   ingredients: z.array(ingredient).max(LIMITS.ingredients),
   steps: z.array(step).max(LIMITS.steps),
 });
@@ -67,6 +70,7 @@ const bake = z
     pausedAt: time.nullable(),
     pausedMs: z.int().min(0),
     hydration: z.number().nullable(),
+    doughTempC: within(LIMITS.doughCelsius).nullable(),
     steps: z.array(bakeStep),
   })
   .refine(isSound);
@@ -95,9 +99,19 @@ export const bakesSchema: z.ZodType<StoredBake[]> = z.array(
     .refine((stored) => (stored.bake.state === 'finished') === (stored.log !== null)),
 );
 
+const clock = z.iso.time({ precision: -1 });
+const busyWindow = z.object({
+  from: clock,
+  to: clock,
+  days: z.array(z.int().min(1).max(7)).max(7),
+});
+
 export const settingsSchema: z.ZodType<Settings> = z.object({
   units: z.enum(['g', 'oz']),
   clock24: z.boolean().nullable(),
   notifyStepStart: z.boolean(),
   notifyWarning: z.boolean(),
+  temperatureUnit: z.enum(['C', 'F']),
+  sleep: busyWindow,
+  away: z.array(busyWindow),
 });

@@ -70,6 +70,9 @@ export const problem = {
   nameTooLong: 'Keep the name to {{nameLength}} characters.',
   notesTooLong: 'Keep notes to {{notesLength}} characters.',
   starterHydration: 'Starter hydration is a percentage from 1 to {{wettestStarter}}.',
+  loaves: 'Loaves is a whole number from 1 to {{mostLoaves}}.',
+  temperature: 'Enter a dough temperature from 10 to 40 °C (50 to 104 °F).',
+  unsettled: 'Check it against the pasted line.',
   notRange: 'Give the shortest and the longest, such as 4–6 h.',
   outsideLeeway: 'The step’s length is outside its leeway. Widen the leeway or clear it.',
   weight: {

@@ -9,6 +9,7 @@ import type { RecipeContent } from '../recipe/types';
 export interface BakeOrder extends Anchor {
   recipeId: string;
   recipeSnapshot: RecipeContent;
+  doughTempC?: number | null;
 }
 
 export function createBake(order: BakeOrder, now: number, newId: () => string): Bake {
@@ -46,6 +47,7 @@ function planned(
     state: 'scheduled',
     pausedAt: null,
     pausedMs: 0,
+    doughTempC: order.doughTempC ?? null,
     hydration: hydrationPercent(ingredients, starterHydration),
     steps: pendingFrom(startTime, untimed),
   };

@@ -33,5 +33,7 @@ export interface Bake extends Anchor {
   /** The length of all the pauses that have ended. */
   pausedMs: number;
   hydration: number | null;
+  /** Null unless the baker gave one when planning. */
+  doughTempC: number | null;
   steps: BakeStep[];
 }

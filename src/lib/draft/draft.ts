@@ -1,10 +1,25 @@
 /** A recipe while it is being written: every field is the text that the baker typed. */
 import { readDuration } from '../input/duration';
+import { type TemperatureUnit, writeTemperature } from '../input/temperature';
 import { readWeight, type WeightReading, type WeightUnit } from '../input/weight';
 import { writeDuration, writeLeeway, writeWeight } from '../input/write';
 import { guessKind, guessStepType } from '../recipe/guess';
-import { DEFAULT_STARTER_HYDRATION, leewayOf } from '../recipe/recipe';
-import type { Ingredient, IngredientKind, RecipeContent, Step, StepType } from '../recipe/types';
+import { DEFAULT_DOUGH_CELSIUS, DEFAULT_STARTER_HYDRATION, leewayOf } from '../recipe/recipe';
+import type {
+  Ingredient,
+  IngredientKind,
+  RecipeContent,
+  RestPlace,
+  Step,
+  StepType,
+} from '../recipe/types';
+import type { Doubt } from '../text/doubt';
+
+/** What the baker measures in. */
+export interface Units {
+  units: WeightUnit;
+  temperatureUnit: TemperatureUnit;
+}
 
 export interface IngredientLine {
   key: string;
@@ -15,6 +30,7 @@ export interface IngredientLine {
   weight: string;
   /** What `weight` stands for when we wrote it, so that rounding it for show changes nothing. */
   exactGrams?: number;
+  doubt?: Doubt;
 }
 
 export interface StepLine {
@@ -27,13 +43,17 @@ export interface StepLine {
   leeway: string;
   /** The leeway came from a range typed as the length, so it goes when the length is retyped. */
   isLeewayFromLength?: boolean;
+  place?: RestPlace;
   note: string;
+  doubt?: Doubt;
 }
 
 export interface Draft {
   name: string;
   notes: string;
   starterHydration: string;
+  loaves: string;
+  writtenFor: string;
   ingredients: IngredientLine[];
   steps: StepLine[];
 }
@@ -50,11 +70,13 @@ export function blankStep(): StepLine {
   return { key: newKey(), type: 'active', isChosen: false, ...blanks };
 }
 
-export function blankDraft(): Draft {
+export function blankDraft({ temperatureUnit }: Units): Draft {
   return {
     name: '',
     notes: '',
     starterHydration: `${DEFAULT_STARTER_HYDRATION}%`,
+    loaves: '1',
+    writtenFor: writeTemperature(DEFAULT_DOUGH_CELSIUS, temperatureUnit),
     ingredients: (['flour', 'water', 'starter', 'salt'] as const).map(blankIngredient),
     steps: [blankStep()],
   };
@@ -77,16 +99,19 @@ export function stepLine(step: Step): StepLine {
     isChosen: true,
     duration: writeDuration(step.durationMin),
     leeway: leeway ? writeLeeway(leeway) : '',
+    place: step.place,
     note: step.note,
   };
 }
 
-export function draftOf(recipe: RecipeContent, unit: WeightUnit): Draft {
+export function draftOf(recipe: RecipeContent, { units, temperatureUnit }: Units): Draft {
   return {
     name: recipe.name,
     notes: recipe.notes,
     starterHydration: `${recipe.starterHydration}%`,
-    ingredients: recipe.ingredients.map((ingredient) => ingredientLine(ingredient, unit)),
+    loaves: String(recipe.loaves),
+    writtenFor: writeTemperature(recipe.writtenForC, temperatureUnit),
+    ingredients: recipe.ingredients.map((ingredient) => ingredientLine(ingredient, units)),
     steps: recipe.steps.map(stepLine),
   };
 }

@@ -5,12 +5,15 @@ import {
   kindOf,
   type StepLine,
   typeOf,
+  type Units,
   weightOf,
   withTidyDuration,
 } from './draft';
 import { type DurationProblem, readDuration } from '../input/duration';
+import { readLoaves } from '../input/loaves';
 import { readPercent } from '../input/percent';
-import type { WeightProblem, WeightUnit } from '../input/weight';
+import { readTemperature } from '../input/temperature';
+import type { WeightProblem } from '../input/weight';
 import { LIMITS } from '../recipe/limits';
 import { leewayOf } from '../recipe/recipe';
 import type { Ingredient, IngredientKind, RecipeContent, Step } from '../recipe/types';
@@ -23,6 +26,9 @@ export type Problem =
   | 'nameTooLong'
   | 'notesTooLong'
   | 'starterHydration'
+  | 'loaves'
+  | 'temperature'
+  | 'unsettled'
   | 'notRange'
   | 'outsideLeeway';
 
@@ -32,8 +38,7 @@ export interface Checked<Value, Fields> {
   problems: { [Field in keyof Fields]?: Problem };
 }
 
-export interface ReadOptions {
-  unit: WeightUnit;
+export interface ReadOptions extends Units {
   /** The name of an ingredient that was given only a weight. */
   nameOfKind: (kind: IngredientKind) => string;
 }
@@ -57,16 +62,18 @@ export function notesProblem(notes: string): Problem | undefined {
 
 export function readIngredient(
   line: IngredientLine,
-  { unit, nameOfKind }: ReadOptions,
+  { units, nameOfKind }: ReadOptions,
 ): Checked<Ingredient, IngredientLine> {
-  if (isBlank(line.name, line.weight)) return { problems: {} };
+  const doubt = line.doubt && 'unsettled';
+  if (isBlank(line.name, line.weight)) return { problems: { doubt } };
   const kind = kindOf(line);
   const name = line.name.trim() || (line.kind === 'other' ? '' : nameOfKind(line.kind));
-  const weight = weightOf(line, unit);
+  const weight = weightOf(line, units);
 
   const checked: Checked<Ingredient, IngredientLine> = {
     problems: {
       name: nameProblem(name),
+      doubt,
       kind: kind ? undefined : 'noKind',
       weight: weight.ok ? undefined : `weight.${weight.reason}`,
     },
@@ -76,7 +83,8 @@ export function readIngredient(
 }
 
 export function readStep(typed: StepLine): Checked<Step, StepLine> {
-  if (isBlank(typed.title, typed.duration, typed.note)) return { problems: {} };
+  const doubt = typed.doubt && 'unsettled';
+  if (isBlank(typed.title, typed.duration, typed.note)) return { problems: { doubt } };
   const line = withTidyDuration(typed);
   const title = line.title.trim();
   const type = typeOf(line);
@@ -84,6 +92,7 @@ export function readStep(typed: StepLine): Checked<Step, StepLine> {
 
   const checked: Checked<Step, StepLine> = {
     problems: {
+      doubt,
       title: nameProblem(title),
       duration: length.ok ? undefined : `duration.${length.reason}`,
       note: notesProblem(line.note),
@@ -92,11 +101,12 @@ export function readStep(typed: StepLine): Checked<Step, StepLine> {
   if (!length.ok || firstProblem(checked)) return checked;
 
   const step: Step = { title, type, durationMin: length.durationMin, note: line.note.trim() };
-  if (type === 'active' || isBlank(line.leeway)) return { problems: {}, value: step };
-  return withLeeway(step, line.leeway);
+  if (type === 'active') return { problems: {}, value: step };
+  return withLeeway({ ...step, place: line.place }, line.leeway);
 }
 
 function withLeeway(step: Step, text: string): Checked<Step, StepLine> {
+  if (isBlank(text)) return { problems: {}, value: step };
   const reading = readDuration(text);
   if (!reading.ok) return { problems: { leeway: `duration.${reading.reason}` } };
   const leeway = leewayOf(reading);
@@ -109,7 +119,9 @@ function withLeeway(step: Step, text: string): Checked<Step, StepLine> {
 
 type Details = Omit<RecipeContent, 'ingredients' | 'steps'>;
 
-export function readDetails(draft: Draft): Checked<Details, Draft> {
+export function readDetails(draft: Draft, { temperatureUnit }: Units): Checked<Details, Draft> {
+  const loaves = readLoaves(draft.loaves);
+  const writtenForC = readTemperature(draft.writtenFor, temperatureUnit, LIMITS.doughCelsius);
   const name = draft.name.trim();
   const hydration = readPercent(draft.starterHydration, LIMITS.starterHydration);
 
@@ -117,11 +129,20 @@ export function readDetails(draft: Draft): Checked<Details, Draft> {
     problems: {
       name: nameProblem(name),
       starterHydration: hydration.ok ? undefined : 'starterHydration',
+      loaves: loaves === null ? 'loaves' : undefined,
+      writtenFor: writtenForC === null ? 'temperature' : undefined,
       notes: notesProblem(draft.notes),
     },
   };
-  if (!hydration.ok || firstProblem(checked)) return checked;
-  const value = { name, notes: draft.notes.trim(), starterHydration: hydration.percent };
+  if (!hydration.ok || loaves === null || writtenForC === null || firstProblem(checked))
+    return checked;
+  const value = {
+    name,
+    notes: draft.notes.trim(),
+    starterHydration: hydration.percent,
+    loaves,
+    writtenForC,
+  };
   return { ...checked, value };
 }
 
@@ -138,7 +159,7 @@ export interface DraftReading {
 }
 
 export function readDraft(draft: Draft, options: ReadOptions): DraftReading {
-  const details = readDetails(draft);
+  const details = readDetails(draft, options);
   const ingredients = draft.ingredients.map((line) => readIngredient(line, options));
   const steps = draft.steps.map(readStep);
 

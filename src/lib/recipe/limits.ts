@@ -5,6 +5,8 @@ export const LIMITS = {
   steps: 200,
   grams: { min: 0, max: 100_000 },
   starterHydration: { min: 1, max: 500 },
+  loaves: { min: 1, max: 999 },
+  doughCelsius: { min: 10, max: 40 },
   stepMinutes: { min: 1, max: 4_320 },
 } as const;
 

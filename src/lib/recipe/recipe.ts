@@ -2,6 +2,8 @@ import { sum } from '../numbers';
 import type { Leeway, Recipe, RecipeContent, Step } from './types';
 
 export const DEFAULT_STARTER_HYDRATION = 100;
+export const DEFAULT_DOUGH_CELSIUS = 24;
+export const FRIDGE_LEEWAY: Leeway = { shortestMin: 8 * 60, longestMin: 24 * 60 };
 
 export function totalMinutes(steps: Pick<Step, 'durationMin'>[]): number {
   return sum(steps.map((step) => step.durationMin));

@@ -11,6 +11,10 @@ export interface Ingredient {
 export const STEP_TYPES = ['active', 'rest'] as const;
 export type StepType = (typeof STEP_TYPES)[number];
 
+/** A rise on the counter goes faster in a warm kitchen. A rest in the fridge doesn't. */
+export const REST_PLACES = ['counter', 'fridge'] as const;
+export type RestPlace = (typeof REST_PLACES)[number];
+
 /** How short and how long a rest may run without harming the loaf. */
 export interface Leeway {
   shortestMin: number;
@@ -21,6 +25,7 @@ export interface Step extends Partial<Leeway> {
   title: string;
   durationMin: number;
   type: StepType;
+  place?: RestPlace;
   note: string;
 }
 
@@ -29,6 +34,9 @@ export interface RecipeContent {
   name: string;
   notes: string;
   starterHydration: number;
+  loaves: number;
+  /** The dough temperature that the times are written for. */
+  writtenForC: number;
   ingredients: Ingredient[];
   steps: Step[];
 }
