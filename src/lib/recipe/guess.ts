@@ -2,13 +2,15 @@
 import { searchable } from '../search';
 import type { IngredientKind, StepType } from './types';
 
-function anyOf(words: string): RegExp {
+/** Matches any of the space-separated patterns as a whole word, singular or plural. */
+export function anyOf(words: string): RegExp {
   return new RegExp(`\\b(?:${words.trim().split(/\s+/).join('|')})s?\\b`);
 }
 
 /** The first match wins: "rye starter" is a starter, "malt flour" is flour and "wheat bran" is not. */
-const KIND_WORDS: [IngredientKind, RegExp][] = [
-  ['starter', anyOf('starter levain leaven lievito sourdough$ sour$')],
+const KIND_WORDS: [IngredientKind | undefined, RegExp][] = [
+  ['starter', anyOf('starter levain leaven lievito madre culture discard sourdough$ sour$')],
+  ['other', anyOf('(?:rose|blossom|coconut).water (?:almond|coconut).flour wheat.gluten')],
   ['flour', anyOf('flour')],
   ['water', anyOf('water')],
   ['salt', anyOf('salt')],
@@ -16,7 +18,12 @@ const KIND_WORDS: [IngredientKind, RegExp][] = [
     'other',
     anyOf(String.raw`oil butter lard \w*milk cream yogh?urt egg yolk sugar honey syrup molasses yeast
       malt \w*seed \w*nut sesame caraway bran germ flake oat \w*berries raisin olive cheese
-      cheddar rosemary garlic cinnamon cocoa chocolate`),
+      cheddar rosemary garlic cinnamon cocoa chocolate cracked rolled chop kernel`),
+  ],
+  // A grain in these forms may or may not count as flour.
+  [
+    undefined,
+    anyOf('cooked soaked soaker sprouted scald porridge poolish biga sponge old crumb beer'),
   ],
   [
     'flour',
@@ -27,13 +34,18 @@ const KIND_WORDS: [IngredientKind, RegExp][] = [
 
 export function guessKind(name: string): IngredientKind | undefined {
   // What it is comes before what it is for: "Water for the levain".
-  const [subject = ''] = searchable(name).split(/[,(]|\b(?:for|with|from|to)\b/);
+  const withoutAsides = searchable(name).replace(
+    /\([^()]*\)|\b(?:active|bubbly|ripe|mature|fed|warm|fine),/g,
+    '',
+  );
+  const [subject = ''] = withoutAsides.split(/[,(]|\b(?:for|with|from|to)\b/);
   return KIND_WORDS.find(([, words]) => words.test(subject.trim()))?.[0];
 }
 
 const REST_WORDS =
-  /rest|autoly|bulk|proo?f|prov(?:e|ing)|ris(?:e|ing)|retard|ferment|ripen|cool|chill|soak|wait|warm up|fridge|refrigerat|let\b|leave\b/;
-const HANDS_ON_WORDS = /mix|knead|fold|shape|divide|feed|build|bake|add|score|stretch/;
+  /rest(?! of)|autoly|bulk|proo?f|prov(?:e|ing)|ris(?:e|ing)|retard|ferment|ripen|cool|chill|soak|wait|warm up|fridge|refrigerat|let\b|leave\b|sit\b|stand\b(?! mixer)|relax|set aside/;
+const HANDS_ON_WORDS =
+  /mix|knead|fold|shape|divide|feed|build|bake|add|score|stretch|stir|combine|whisk|preshape|shaping|laminat|cook|boil/;
 const STEP_WORDS = new RegExp(`\\b(?:(${REST_WORDS.source})|${HANDS_ON_WORDS.source})`);
 
 /** The earliest telling word decides: "Rest after mixing" is a rest, "Fold during bulk" is not. */
