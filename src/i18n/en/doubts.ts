@@ -1,0 +1,18 @@
+export const doubts = {
+  noWeight: 'Enter a weight, as this line doesn’t give one.',
+  unclearWeight: 'This line could mean more than one weight, so enter the one you use.',
+  unclearKind: 'Check this ingredient’s name and kind.',
+  notInDough: 'Remove this if it doesn’t go into the dough.',
+  levainPart: 'Keep the levain’s parts or the finished levain, but not both.',
+  countedTwice: 'Remove this if another row already counts it.',
+  notListed: 'This wasn’t in the ingredient list, so check that it belongs.',
+  starterHydration: 'Enter this starter’s hydration in the recipe’s details.',
+  noTime: 'Enter how long this step takes.',
+  severalTimes: 'This gives several times, so enter one length or split it into steps.',
+  repeats: 'This repeats, so enter its whole length or add each round as a step.',
+  unclearTime: 'The time here may not be the step’s length, so enter how long it takes.',
+  openEnded: 'This gives only a least or a most time, so check the length.',
+  unclearType: 'Check whether this is hands-on or a rest.',
+  unclearPlace: 'Check whether this rests on the counter or in the fridge.',
+  maybeNotStep: 'Remove this if it’s only a tip or repeats other steps.',
+} as const;
