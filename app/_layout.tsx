@@ -15,7 +15,10 @@ void preventAutoHideAsync();
 export const unstable_settings = { anchor: '(tabs)' };
 
 const TASKS = [
+  'apply',
   'recipe/new',
+  'recipe/built-in',
+  'recipe/paste',
   'recipe/[id]/edit',
   'recipe/[id]/duplicate',
   'recipe/[id]/schedule',

@@ -41,6 +41,18 @@ it('check 1: a first recipe appears in the list with its hydration', async () =>
   expect(button(/Country loaf/)).toHaveTextContent(/3 h in all72\.7% hydration/);
 });
 
+it('check 2: the calculator in reverse asks for 750 g of water', async () => {
+  await openApp();
+  await tap('Calculator', 'tab');
+
+  await choose('Water');
+  type('Flour', '1000');
+  type('Target hydration', '75');
+  type('Starter', '0');
+
+  expect(screen.getByLabelText('Water to add: 750 g')).toBeVisible();
+});
+
 it('check 3: ten hours ready by 10:00 tomorrow start at midnight, with a night warning', async () => {
   await openRecipe();
   await tap('Schedule bake');

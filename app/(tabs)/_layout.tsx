@@ -8,6 +8,7 @@ import { TabBar } from '@/ui/TabBar';
 const TABS = [
   { name: 'index', label: t('tabs.recipes'), icon: 'book' },
   { name: 'bakes', label: t('tabs.bakes'), icon: 'timer' },
+  { name: 'calculator', label: t('tabs.calculator'), icon: 'calculator' },
   { name: 'settings', label: t('tabs.settings'), icon: 'settings' },
 ] as const;
 

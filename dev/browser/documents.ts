@@ -9,13 +9,18 @@ export function chooseFiles(options: { accept?: string; multiple?: boolean }): P
 }
 
 /** A download stands in for the share sheet. */
+function download(name: string, parts: BlobPart[]): void {
+  const href = URL.createObjectURL(new Blob(parts));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
 export const browserDocuments: Documents = {
   async share(name, fill) {
     const parts: Blob[] = [];
     await fill((bytes) => parts.push(new Blob([new Uint8Array(bytes)])));
-    const href = URL.createObjectURL(new Blob(parts));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
+    download(name, parts);
   },
+
+  shareText: async (text) => download('recipe.txt', [text]),
 
   async pick() {
     const [file] = await chooseFiles({});

@@ -1,6 +1,7 @@
 import { readyTime } from '@/lib/bake/steps';
 import type { Bake, BakeStep } from '@/lib/bake/types';
 import { cuesOfStep } from '@/lib/notices/cues';
+import type { Anchor } from '@/lib/planning/plan';
 import { searchable } from '@/lib/search';
 import type { Sql, SqlValue } from '@/services/sql';
 
@@ -50,12 +51,23 @@ export function findBakes(sql: Sql, ids: string[]): Promise<Bake[]> {
   return bakesWithIds(sql, placeholders(ids), ids);
 }
 
+export async function findLastPlan(sql: Sql, recipeId: string): Promise<Anchor | null> {
+  const [anchor] = await sql.all<Anchor>(
+    'SELECT mode, anchorTime FROM bake WHERE recipeId = ? ORDER BY rowid DESC LIMIT 1',
+    [recipeId],
+  );
+  return anchor ?? null;
+}
+
 export function deleteBake(sql: Sql, id: string): Promise<void> {
   return sql.run('DELETE FROM bake WHERE id = ?', [id]);
 }
 
 async function bakesWithIds(sql: Sql, idsSql: string, values: SqlValue[] = []): Promise<Bake[]> {
-  const bakeRows = await sql.all<BakeRow>(`SELECT * FROM bake WHERE id IN (${idsSql})`, values);
+  const bakeRows = await sql.all<BakeRow>(
+    `SELECT * FROM bake WHERE id IN (${idsSql}) ORDER BY rowid`,
+    values,
+  );
   const stepRows = await sql.all<BakeStep & { bakeId: string }>(
     `SELECT bakeId, id, position, title, type, durationMin, plannedStart, plannedEnd, actualEnd, state
      FROM bakeStep WHERE bakeId IN (${idsSql}) ORDER BY bakeId, position`,

@@ -151,4 +151,13 @@ export const MIGRATIONS: string[] = [
     DEFAULT '{"from":"23:00","to":"06:00","days":[1,2,3,4,5,6,7]}';
   ALTER TABLE settings ADD COLUMN away TEXT NOT NULL DEFAULT '[]';
   `,
+
+  // 5: the batch that each recipe was last scaled to.
+  `
+  CREATE TABLE batch (
+    id TEXT PRIMARY KEY REFERENCES recipe ON DELETE CASCADE,
+    loaves INTEGER NOT NULL,
+    factor REAL NOT NULL
+  ) STRICT;
+  `,
 ];

@@ -30,7 +30,7 @@ export async function putRows(sql: Sql, table: string, rows: Row[]): Promise<voi
 }
 
 export async function listIds(sql: Sql, table: string): Promise<string[]> {
-  const rows = await sql.all<{ id: string }>(`SELECT id FROM ${table} ORDER BY id`);
+  const rows = await sql.all<{ id: string }>(`SELECT id FROM ${table} ORDER BY rowid`);
   return rows.map(({ id }) => id);
 }
 

@@ -10,6 +10,7 @@ export type Append = (bytes: Uint8Array) => void;
 export interface Documents {
   /** Makes a ZIP file of what `fill` appends, and offers it on the share sheet. */
   share(name: string, fill: (append: Append) => Promise<void>): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Null if the baker cancels. */
   pick(): Promise<PickedFile | null>;
 }

@@ -6,6 +6,7 @@ import {
   blankStep,
   type Draft,
   type IngredientLine,
+  openDoubt,
   stepLine,
   type StepLine,
   type Units,
@@ -38,6 +39,7 @@ export interface Editor {
   changeStep(key: string, changes: Partial<StepLine>): void;
   /** Rewrites a line's amount as it was understood. */
   tidy(key: string): void;
+  settleDoubt(key: string): void;
   addIngredient(): void;
   addStep(index: number): void;
   insertSteps(index: number, steps: Step[]): void;
@@ -100,10 +102,19 @@ export function createEditor(initial: Draft, units: Units, messages: Messages): 
     changeStep: (key, changes) => change({ steps: updated(draft().steps, key, () => changes) }),
     tidy: (key) =>
       change({
-        ingredients: updated(draft().ingredients, key, (line) =>
-          withTidyWeight(line, options.units),
-        ),
-        steps: updated(draft().steps, key, withTidyDuration),
+        ingredients: updated(draft().ingredients, key, (line) => ({
+          ...withTidyWeight(line, options.units),
+          doubt: openDoubt(line),
+        })),
+        steps: updated(draft().steps, key, (line) => ({
+          ...withTidyDuration(line),
+          doubt: openDoubt(line),
+        })),
+      }),
+    settleDoubt: (key) =>
+      change({
+        ingredients: updated(draft().ingredients, key, () => ({ doubt: undefined })),
+        steps: updated(draft().steps, key, () => ({ doubt: undefined })),
       }),
     addIngredient,
     addStep,

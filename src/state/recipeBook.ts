@@ -1,3 +1,6 @@
+import { findLastPlan } from '@/data/bakes';
+import { findBatch, saveBatch } from '@/data/batches';
+import { BUILT_IN_RECIPES } from '@/data/builtIn';
 import {
   countDependents,
   countRecipes,
@@ -7,20 +10,35 @@ import {
   listRecipes,
   saveRecipe,
 } from '@/data/recipes';
+import { causeOf } from '@/lib/errors';
+import { asWritten, type Batch } from '@/lib/formula/batch';
+import type { Anchor } from '@/lib/planning/plan';
 import type { Recipe, RecipeContent, RecipeSummary } from '@/lib/recipe/types';
+import { writeRecipeText } from '@/lib/text/share';
 import type { Services } from '@/services';
 
 import type { Album } from './album';
+import type { Messages } from './messages';
 import type { OpenBakes } from './openBakes';
 import type { PagedQuery, Query, Storage } from './storage';
 
+/** A recipe, with how the baker last scaled and planned it. */
+export interface RecipeInUse {
+  recipe: Recipe;
+  batch: Batch;
+  lastPlan: Anchor | null;
+}
+
 export interface RecipeBook {
+  builtIn: RecipeContent[];
   list(search: string): PagedQuery<RecipeSummary>;
   count(): Query<number>;
-  one(id: string): Query<Recipe | null>;
+  one(id: string): Query<RecipeInUse | null>;
   dependents(id: string): Query<Dependents>;
   /** Saves over `original`, or as a new recipe. Gives its id, or null if it couldn't be saved. */
   save(content: RecipeContent, original?: Recipe): Promise<string | null>;
+  rememberBatch(id: string, batch: Batch): Promise<boolean>;
+  share(recipe: RecipeContent): Promise<void>;
   remove(id: string): Promise<boolean>;
 }
 
@@ -29,14 +47,22 @@ interface Needs {
   storage: Storage;
   bakes: OpenBakes;
   album: Album;
+  messages: Messages;
 }
 
-export function createRecipeBook({ services, storage, bakes, album }: Needs): RecipeBook {
+export function createRecipeBook({ services, storage, bakes, album, messages }: Needs): RecipeBook {
   return {
+    builtIn: BUILT_IN_RECIPES,
     list: (search) =>
       storage.paged(['recipes', search], (sql, page) => listRecipes(sql, search, page)),
     count: () => storage.query(['recipeCount'], countRecipes),
-    one: (id) => storage.query(['recipe', id], (sql) => findRecipe(sql, id)),
+    one: (id) =>
+      storage.query(['recipe', id], async (sql) => {
+        const recipe = await findRecipe(sql, id);
+        if (!recipe) return null;
+        const batch = (await findBatch(sql, id)) ?? asWritten(recipe);
+        return { recipe, batch, lastPlan: await findLastPlan(sql, id) };
+      }),
     dependents: (id) => storage.query(['dependents', id], (sql) => countDependents(sql, id)),
 
     async save(content, original) {
@@ -51,6 +77,11 @@ export function createRecipeBook({ services, storage, bakes, album }: Needs): Re
       return saved ? recipe.id : null;
     },
 
+    rememberBatch: (id, batch) => storage.save((sql) => saveBatch(sql, id, batch)),
+    share: (recipe) =>
+      services.documents
+        .shareText(writeRecipeText(recipe))
+        .catch((error) => messages.show(causeOf(error))),
     remove: (id) =>
       bakes
         .close(

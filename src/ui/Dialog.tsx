@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 
@@ -8,6 +8,7 @@ import { space } from '@/theme';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -34,7 +35,7 @@ export function Dialog(props: DialogProps): ReactNode {
         contentContainerStyle={styles.place}
       >
         <Card flush role="dialog" aria-label={title} style={styles.card}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Scroll style={styles.content}>
             <Text role="heading" variant="cardTitle">
               {title}
             </Text>
@@ -42,7 +43,7 @@ export function Dialog(props: DialogProps): ReactNode {
             {children}
             {action}
             <Button look="quiet" label={dismissLabel} onPress={onDismiss} />
-          </ScrollView>
+          </Scroll>
         </Card>
       </Modal>
     </Portal>

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 import { corner, fonts, size, space } from '@/theme';
 
 import { Column } from './layout';
-import { Text } from './Text';
+import { Text, useToneOnPaper } from './Text';
 import { FieldInUseContext } from './useFieldInView';
 import { usePalette } from './usePalette';
 
@@ -76,16 +76,17 @@ export interface FieldNoteProps {
 
 /** What stands under a field: what is wrong with it, or else what helps. */
 export function FieldNote({ error, hint }: FieldNoteProps): ReactNode {
+  const color = useToneOnPaper(error ? 'crustText' : 'muted');
   if (error) {
     return (
-      <Text role="alert" aria-live="polite" variant="captionStrong" color="crustText">
+      <Text role="alert" aria-live="polite" variant="captionStrong" color={color}>
         {error}
       </Text>
     );
   }
   if (!hint) return null;
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color={color}>
       {hint}
     </Text>
   );
@@ -99,7 +100,7 @@ export interface FieldProps extends InputProps, FieldNoteProps {
 export function Field({ error, hint, grow, ...input }: FieldProps): ReactNode {
   return (
     <Column gap="xs" style={grow && styles.shared}>
-      <Text aria-hidden variant="overline" color="muted">
+      <Text aria-hidden variant="overline" color={useToneOnPaper('muted')}>
         {input.label}
       </Text>
       <Input invalid={Boolean(error)} {...input} />

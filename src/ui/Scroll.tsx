@@ -1,12 +1,15 @@
 import { type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 
 import { space } from '@/theme';
 
 import { useFieldInView } from './useFieldInView';
 
-/** The scrolling body of a screen. */
-export function Scroll({ children }: PropsWithChildren): ReactNode {
+/** The scrolling body of a screen or a dialog. */
+export function Scroll({
+  children,
+  style = bodyStyles.content,
+}: PropsWithChildren<{ style?: ViewStyle }>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const scrollTo = useCallback(
     (y: number) => scroller.current?.scrollTo({ y, animated: false }),
@@ -20,7 +23,7 @@ export function Scroll({ children }: PropsWithChildren): ReactNode {
       scrollEventThrottle={16}
       onScroll={(event) => trackOffset(event.nativeEvent.contentOffset.y)}
       onContentSizeChange={reveal}
-      contentContainerStyle={bodyStyles.content}
+      contentContainerStyle={style}
     >
       {children}
     </ScrollView>,

@@ -11,6 +11,12 @@ const PaperText = customText<TextVariant>();
 /** The colour of text and icons that don't name one. A saturated block changes it. */
 export const ForegroundContext = createContext<ColorName>('text');
 
+/** A softer or warmer tone, except in a saturated block, where only the block's own colour reads. */
+export function useToneOnPaper(tone: ColorName): ColorName {
+  const foreground = useContext(ForegroundContext);
+  return foreground === 'text' ? tone : foreground;
+}
+
 export interface TextProps extends NativeTextProps {
   children: ReactNode;
   variant?: TextVariant;

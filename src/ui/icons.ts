@@ -6,6 +6,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
@@ -15,6 +16,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
@@ -52,6 +54,7 @@ export const ICONS = {
   bell: BellRing,
   bellOff: BellOff,
   book: BookOpen,
+  calculator: Calculator,
   calendar: CalendarClock,
   camera: Camera,
   check: Check,
@@ -79,6 +82,7 @@ export const ICONS = {
   minus: Minus,
   moon: Moon,
   more: EllipsisVertical,
+  paste: ClipboardPaste,
   pause: Pause,
   play: Play,
   previous: ChevronLeft,

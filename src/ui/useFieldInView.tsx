@@ -56,5 +56,5 @@ export function useFieldInView(scrollTo: (offset: number) => void): FieldInView 
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flexGrow: 1, flexShrink: 1 },
 });

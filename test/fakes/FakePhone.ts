@@ -62,8 +62,12 @@ export class FakePhone {
     return app.recipes.save(loaf(changes));
   }
 
+  async recipe(id) {
+    return (await this.app.recipes.one(id).queryFn()).recipe;
+  }
+
   async addBake(recipeId, anchor = { mode: 'startAt', anchorTime: this.now }) {
-    const recipeSnapshot = contentOf(await this.app.recipes.one(recipeId).queryFn());
+    const recipeSnapshot = contentOf(await this.recipe(recipeId));
     const bakeId = await this.app.bakes.schedule({ recipeId, recipeSnapshot, ...anchor });
     await idle();
     return bakeId;

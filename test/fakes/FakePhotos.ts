@@ -78,6 +78,10 @@ export class FakeDocuments {
     this.shared = { name, bytes: new Uint8Array(Buffer.concat(pieces)) };
   }
 
+  async shareText(text) {
+    this.shared = { text };
+  }
+
   async pick() {
     const bytes = this.toPick;
     const read = async (offset, length) => this.#measured(bytes.slice(offset, offset + length));

@@ -129,7 +129,7 @@ it('is not changed by an edit to its recipe', async () => {
   const bakeId = await phone.addBake(recipeId);
   const { recipes } = phone.app;
 
-  await recipes.save(loaf({ steps: [handsOn('Knead', 5)] }), await recipes.one(recipeId).queryFn());
+  await recipes.save(loaf({ steps: [handsOn('Knead', 5)] }), await phone.recipe(recipeId));
   await openApp(`/bake/${bakeId}`);
 
   expect(timeline()).toEqual(['09:00 Mix', '09:30 Bulk rise', '18:15 Bake', '19:00 Ready']);

@@ -12,7 +12,12 @@ export default function BakeAgainRoute(): ReactNode {
     <RouteRecord task>
       {({ bake }) => (
         <Gated gate="bake">
-          <Scheduler recipeId={bake.recipeId} recipe={asBaked(bake)} onConfirm={bakes.schedule} />
+          <Scheduler
+            recipeId={bake.recipeId}
+            recipe={asBaked(bake)}
+            lastPlan={bake}
+            onConfirm={bakes.schedule}
+          />
         </Gated>
       )}
     </RouteRecord>

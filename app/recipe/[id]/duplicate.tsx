@@ -14,7 +14,7 @@ function nameOfCopy(name: string): string {
 export default function DuplicateRecipeRoute(): ReactNode {
   return (
     <RouteRecipe task>
-      {(recipe) => (
+      {({ recipe }) => (
         <Gated gate="recipe">
           <RecipeEditor start={{ ...recipe, name: nameOfCopy(recipe.name) }} />
         </Gated>

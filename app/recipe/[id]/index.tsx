@@ -4,5 +4,8 @@ import { RecipeDetail } from '@/components/recipe/RecipeDetail';
 import { RouteRecipe } from '@/components/recipe/RouteRecipe';
 
 export default function RecipeRoute(): ReactNode {
-  return <RouteRecipe>{(recipe) => <RecipeDetail recipe={recipe} />}</RouteRecipe>;
+  // An edit starts the screen afresh, because it also resets the batch.
+  return (
+    <RouteRecipe>{(inUse) => <RecipeDetail key={inUse.recipe.updatedAt} {...inUse} />}</RouteRecipe>
+  );
 }

@@ -4,15 +4,21 @@ import { Gated } from '@/components/plus/Gated';
 import { RouteRecipe } from '@/components/recipe/RouteRecipe';
 import { Scheduler } from '@/components/schedule/Scheduler';
 import { useApp } from '@/hooks/useApp';
+import { scaled } from '@/lib/formula/batch';
 import { contentOf } from '@/lib/recipe/recipe';
 
 export default function ScheduleRoute(): ReactNode {
   const { bakes } = useApp();
   return (
     <RouteRecipe task>
-      {(recipe) => (
+      {({ recipe, batch, lastPlan }) => (
         <Gated gate="bake">
-          <Scheduler recipeId={recipe.id} recipe={contentOf(recipe)} onConfirm={bakes.schedule} />
+          <Scheduler
+            recipeId={recipe.id}
+            recipe={scaled(contentOf(recipe), batch)}
+            lastPlan={lastPlan}
+            onConfirm={bakes.schedule}
+          />
         </Gated>
       )}
     </RouteRecipe>

@@ -1,33 +1,43 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n';
 import { doughOf } from '@/lib/draft/totals';
 import { isEnriched } from '@/lib/formula/hydration';
-import { LIMITS } from '@/lib/recipe/limits';
 import { space } from '@/theme';
-import { Button } from '@/ui/Button';
-import { Callout } from '@/ui/Callout';
+import { SmallButton } from '@/ui/Button';
 import { FieldNote } from '@/ui/Field';
-import { Column, Section } from '@/ui/layout';
+import { Column, Row, Section } from '@/ui/layout';
 
+import { CalculatorButton } from './CalculatorButton';
 import { DetailField } from './DetailField';
 import { IngredientRow } from './IngredientRow';
 import { useEditor, useEditorState } from './useEditor';
+import { EnrichedNote } from '../recipe/FormulaFigures';
 
-/** The head of the editor's list: the name and the ingredients. */
-export function AboveSteps(): ReactNode {
+/** The head of the editor's list: whatever the screen adds, the name and the ingredients. */
+export function AboveSteps({ children }: { children: ReactNode }): ReactNode {
   return (
     <Column gap="lg" style={styles.head}>
+      {children}
       <DetailField field="name" label={t('editor.name')} placeholder={t('editor.nameExample')} />
       <Ingredients />
-      <DetailField
-        amount
-        field="starterHydration"
-        label={t('recipe.starterHydration')}
-        hint={t('editor.starterHint')}
-      />
+      <Row gap="md" wrap align="flex-start">
+        <DetailField
+          grow
+          amount
+          field="starterHydration"
+          label={t('recipe.starterHydration')}
+          hint={t('editor.starterHint')}
+        />
+        <DetailField
+          grow
+          amount
+          field="loaves"
+          label={t('recipe.loaves')}
+          hint={t('editor.loavesHint')}
+        />
+      </Row>
       <Section title={t('recipe.steps')}>
         <FieldNote hint={t('editor.stepsHint')} />
       </Section>
@@ -36,7 +46,6 @@ export function AboveSteps(): ReactNode {
 }
 
 function Ingredients(): ReactNode {
-  const { messages } = useApp();
   const editor = useEditor();
   const lines = useEditorState(({ draft }) => draft.ingredients);
   const hasMuchOther = useEditorState(({ draft }) => {
@@ -44,29 +53,23 @@ function Ingredients(): ReactNode {
     return dough !== null && isEnriched(dough.ingredients, dough.starterHydration);
   });
 
-  function add(): void {
-    if (lines.length < LIMITS.ingredients) editor.addIngredient();
-    else messages.show(t('editor.tooManyIngredients', { most: LIMITS.ingredients }));
-  }
-
   return (
     <Section title={t('recipe.ingredients')}>
       <Column gap="none">
         {lines.map((line, index) => (
           <IngredientRow key={line.key} line={line} index={index} />
         ))}
-        <Button
-          look="quiet"
-          height="target"
-          icon="add"
-          label={t('editor.addIngredient')}
-          repeatable
-          onPress={add}
-        />
+        <Row wrap>
+          <SmallButton
+            repeatable
+            icon="add"
+            label={t('editor.addIngredient')}
+            onPress={editor.addIngredient}
+          />
+          <CalculatorButton />
+        </Row>
       </Column>
-      {hasMuchOther && (
-        <Callout icon="info" title={t('recipe.enriched.title')} body={t('recipe.enriched.body')} />
-      )}
+      {hasMuchOther && <EnrichedNote />}
     </Section>
   );
 }

@@ -25,12 +25,13 @@ export interface EditorListHandle {
 
 export interface EditorListProps {
   ref: Ref<EditorListHandle>;
-  /** Shown last of all. */
+  /** Shown first and last of all. */
+  head: ReactNode;
   children: ReactNode;
 }
 
 /** The whole form is one list, with the steps as its rows, so that only those in view are drawn. */
-export function EditorList({ ref, children }: EditorListProps): ReactNode {
+export function EditorList({ ref, head, children }: EditorListProps): ReactNode {
   const editor = useEditor();
   const keys = useEditorState(useShallow(({ draft }) => draft.steps.map(({ key }) => key)));
   const list = useRef<FlatList<string>>(null);
@@ -59,7 +60,7 @@ export function EditorList({ ref, children }: EditorListProps): ReactNode {
       onDragEnd={({ from, to }) => editor.moveStep(from, to)}
       // Without it the list's drag gesture takes touches from its own scrolling on Android.
       activationDistance={12}
-      ListHeaderComponent={AboveSteps}
+      ListHeaderComponent={<AboveSteps>{head}</AboveSteps>}
       ListFooterComponent={<BelowSteps>{children}</BelowSteps>}
       onScrollOffsetChange={trackOffset}
       onContentSizeChange={reveal}

@@ -32,6 +32,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
     <LineFrame
       lineKey={line.key}
       name={name}
+      doubt={line.doubt}
       badge={badgeOf(kindOf(line))}
       onBadgePress={() => editor.showOptions(line.key)}
       errors={[errorOf('name'), errorOf('weight'), errorOf('kind')]}
@@ -56,7 +57,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
           value: line.weight,
           invalid: Boolean(errorOf('weight')),
           onChangeText: (weight) =>
-            editor.changeIngredient(line.key, { weight, exactGrams: undefined }),
+            editor.changeIngredient(line.key, { weight, exactGrams: undefined, isRetyped: true }),
         }}
       />
     </LineFrame>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
+import type { Doubt } from '@/lib/text/doubt';
 import { corner, size, space } from '@/theme';
 import { FieldNote } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
@@ -12,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { usePalette } from '@/ui/usePalette';
 
+import { DoubtNote } from './DoubtNote';
 import { useEditor, useEditorState } from './useEditor';
 
 /** The height of a closed row with the space under it. */
@@ -32,6 +34,7 @@ export interface LineFrameProps {
   onHold?: () => void;
   errors: (string | undefined)[];
   hint?: string;
+  doubt?: Doubt;
   options: ReactNode;
   /** Keeps the options showing, because one of them has an error. */
   needsOptions?: boolean;
@@ -81,6 +84,11 @@ export function LineFrame(props: LineFrameProps): ReactNode {
           <FieldNote error={error} hint={hint} />
         </View>
       )}
+      {props.doubt && (
+        <View style={styles.doubt}>
+          <DoubtNote lineKey={lineKey} doubt={props.doubt} />
+        </View>
+      )}
       {isOpen && <Column style={styles.options}>{options}</Column>}
     </View>
   );
@@ -98,5 +106,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.field,
   },
   note: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  doubt: { margin: space.xs },
   options: { padding: space.sm, paddingTop: space.md },
 });

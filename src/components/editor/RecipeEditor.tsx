@@ -7,8 +7,10 @@ import { useApp } from '@/hooks/useApp';
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
 import { problemText } from '@/i18n/problemText';
-import { blankDraft, draftOf } from '@/lib/draft/draft';
+import { applyAmounts } from '@/lib/draft/applyAmounts';
+import { blankDraft, type Draft, draftOf } from '@/lib/draft/draft';
 import type { DraftFault } from '@/lib/draft/read';
+import type { Amounts } from '@/lib/formula/calculator';
 import type { Recipe, RecipeContent } from '@/lib/recipe/types';
 import { createEditor } from '@/state/editor';
 import { Button } from '@/ui/Button';
@@ -27,14 +29,28 @@ export interface RecipeEditorProps {
   original?: Recipe;
   /** What the form opens with. */
   start?: RecipeContent;
+  /** Changes that it opens with too, and won't drop without asking. */
+  amounts?: Amounts;
+  pasted?: Draft;
+  head?: ReactNode;
 }
 
-export function RecipeEditor({ original, start = original }: RecipeEditorProps): ReactNode {
+export function RecipeEditor({
+  original,
+  start = original,
+  amounts,
+  pasted,
+  head,
+}: RecipeEditorProps): ReactNode {
   const { recipes, messages } = useApp();
-  const units = useSettings();
-  const [editor] = useState(() =>
-    createEditor(start ? draftOf(start, units) : blankDraft(units), units, messages),
-  );
+  const settings = useSettings();
+  const [editor] = useState(() => {
+    const draft = start ? draftOf(start, settings) : blankDraft(settings);
+    const created = createEditor(draft, settings, messages);
+    if (amounts) created.change(applyAmounts(draft, amounts, settings.units));
+    if (pasted) created.change(pasted);
+    return created;
+  });
   const guard = useLeaveGuard(useStore(editor.store, editor.hasChanges));
   const list = useRef<EditorListHandle>(null);
 
@@ -74,7 +90,7 @@ export function RecipeEditor({ original, start = original }: RecipeEditorProps):
           </Row>
         }
       >
-        <EditorList ref={list}>
+        <EditorList ref={list} head={head}>
           {original && <DeleteRecipe recipe={original} onDeleted={leaveDeleted} />}
         </EditorList>
         {guard.question}

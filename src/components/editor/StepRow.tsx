@@ -55,6 +55,7 @@ function StepFields({ line, index, drag }: StepFieldsProps): ReactNode {
       }}
       onBadgePress={switchType}
       onHold={drag}
+      doubt={line.doubt}
       errors={[errorOf('title'), errorOf('duration')]}
       hint={hintOf(line)}
       options={<StepOptions line={line} index={index} errors={errors} />}

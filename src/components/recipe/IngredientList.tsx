@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
+import { shareOfFlour } from '@/lib/formula/percentages';
 import { writePercent } from '@/lib/input/write';
 import type { RecipeContent } from '@/lib/recipe/types';
 import { Card } from '@/ui/Card';
@@ -13,7 +14,9 @@ export function IngredientList({ recipe }: { recipe: RecipeContent }): ReactNode
   const format = useFormat();
   if (recipe.ingredients.length === 0) return null;
   return (
-    <Section title={t('recipe.ingredients')}>
+    <Section
+      title={t('recipe.ingredientsFor', { loaves: t('common.loaves', { count: recipe.loaves }) })}
+    >
       <Card>
         {recipe.ingredients.map(({ name, grams, kind }, index) => (
           <Row key={index} accessible align="baseline">
@@ -28,6 +31,9 @@ export function IngredientList({ recipe }: { recipe: RecipeContent }): ReactNode
                 </Text>
               )}
             </Column>
+            <Text variant="figureSmall" color="muted">
+              {writePercent(shareOfFlour(grams, recipe.ingredients))}
+            </Text>
           </Row>
         ))}
       </Card>

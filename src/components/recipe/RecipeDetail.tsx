@@ -1,31 +1,59 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n';
-import { hydrationPercent, isEnriched } from '@/lib/formula/hydration';
+import { type Batch, scaled } from '@/lib/formula/batch';
+import { hydrationPercent } from '@/lib/formula/hydration';
+import { doughWeight, hydrationWithoutStarter } from '@/lib/formula/percentages';
 import { writeDuration, writePercent } from '@/lib/input/write';
-import { totalMinutes } from '@/lib/recipe/recipe';
-import type { Recipe } from '@/lib/recipe/types';
-import { Button, SmallButton } from '@/ui/Button';
+import { contentOf, totalMinutes } from '@/lib/recipe/recipe';
+import type { RecipeContent } from '@/lib/recipe/types';
+import type { RecipeInUse } from '@/state/recipeBook';
+import { Button, IconButton, SmallButton } from '@/ui/Button';
 import { Callout } from '@/ui/Callout';
-import { Row } from '@/ui/layout';
+import { FieldNote } from '@/ui/Field';
+import { Column, Row } from '@/ui/layout';
 import { Scroll } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
 import { Tile } from '@/ui/Tile';
 
+import { BatchBlock } from './BatchBlock';
+import { FormulaFigures } from './FormulaFigures';
 import { IngredientList } from './IngredientList';
 import { Notes } from './Notes';
 import { StepList } from './StepList';
 import { Screen } from '../frame/Screen';
 
-export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
-  const { id, ingredients, starterHydration, steps } = recipe;
+export function RecipeDetail({ recipe, batch: remembered }: RecipeInUse): ReactNode {
+  const { recipes } = useApp();
+  const { id, steps } = recipe;
+  const [batch, setBatch] = useState(remembered);
+  const toMake = scaled(contentOf(recipe), batch);
   const edit = (): void => router.push(`/recipe/${id}/edit`);
+
+  async function scale(changed: Batch): Promise<void> {
+    setBatch(changed);
+    if (!(await recipes.rememberBatch(id, changed))) setBatch(batch);
+  }
 
   return (
     <Screen
       action={
-        <Button look="plain" height="target" icon="edit" label={t('common.edit')} onPress={edit} />
+        <>
+          <IconButton
+            icon="share"
+            label={t('recipe.share')}
+            onPress={() => recipes.share(toMake)}
+          />
+          <Button
+            look="plain"
+            height="target"
+            icon="edit"
+            label={t('common.edit')}
+            onPress={edit}
+          />
+        </>
       }
       footer={
         <Button
@@ -40,14 +68,7 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
         <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.2}>
           {recipe.name}
         </Text>
-        <Row wrap>
-          <Tile
-            label={t('recipe.hydration')}
-            value={writePercent(hydrationPercent(ingredients, starterHydration))}
-          />
-          <Tile label={t('recipe.totalTime')} value={writeDuration(totalMinutes(steps))} />
-          <Tile label={t('recipe.steps')} value={String(steps.length)} />
-        </Row>
+        <Headlines recipe={recipe} />
         <Row wrap>
           <SmallButton
             icon="history"
@@ -60,14 +81,11 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
             onPress={() => router.push(`/recipe/${id}/duplicate`)}
           />
         </Row>
-        <IngredientList recipe={recipe} />
-        {isEnriched(ingredients, starterHydration) && (
-          <Callout
-            icon="info"
-            title={t('recipe.enriched.title')}
-            body={t('recipe.enriched.body')}
-          />
+        {doughWeight(recipe.ingredients) > 0 && (
+          <BatchBlock recipe={recipe} batch={batch} onChange={scale} />
         )}
+        <IngredientList recipe={toMake} />
+        {recipe.ingredients.length > 0 && <FormulaFigures recipe={toMake} />}
         {steps.length > 0 ? (
           <StepList steps={steps} />
         ) : (
@@ -80,5 +98,28 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
         <Notes text={recipe.notes} />
       </Scroll>
     </Screen>
+  );
+}
+
+function Headlines({
+  recipe: { ingredients, starterHydration, steps },
+}: {
+  recipe: RecipeContent;
+}): ReactNode {
+  const hydration = hydrationPercent(ingredients, starterHydration);
+  const withoutStarter = hydrationWithoutStarter(ingredients) ?? hydration;
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <Tile label={t('recipe.hydration')} value={writePercent(hydration)} />
+        <Tile label={t('recipe.totalTime')} value={writeDuration(totalMinutes(steps))} />
+        <Tile label={t('recipe.steps')} value={String(steps.length)} />
+      </Row>
+      {withoutStarter !== hydration && (
+        <FieldNote
+          hint={t('recipe.figures.withoutStarter', { percent: writePercent(withoutStarter) })}
+        />
+      )}
+    </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { t } from '@/i18n';
 import { writeDuration, writeLeeway } from '@/lib/input/write';
@@ -15,7 +15,7 @@ import { STEP_LOOK } from './looks';
 import { LengthPill } from '../timeline/LengthPill';
 import { RailRow } from '../timeline/RailRow';
 
-export function StepList({ steps }: { steps: Step[] }): ReactNode {
+export const StepList = memo(function StepList({ steps }: { steps: Step[] }): ReactNode {
   const totalMin = totalMinutes(steps);
   return (
     <Section title={t('recipe.steps')}>
@@ -33,7 +33,7 @@ export function StepList({ steps }: { steps: Step[] }): ReactNode {
       </Card>
     </Section>
   );
-}
+});
 
 interface StepTimingProps {
   step: Step;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { useFormat } from '@/hooks/useFormat';
@@ -13,18 +12,45 @@ import { Text } from '@/ui/Text';
 
 const STRIPS = ['mint', 'honey', 'crust'] as const;
 
-export const SummaryCard = memo(function SummaryCard(recipe: RecipeSummary): ReactNode {
-  const format = useFormat();
-  const { id, name, totalMin, hydration, lastBakedAt } = recipe;
+export interface LoafCardProps extends Pick<RecipeSummary, 'name' | 'totalMin' | 'hydration'> {
+  onPress: () => unknown;
+  children: ReactNode;
+}
+
+export function LoafCard({
+  name,
+  totalMin,
+  hydration,
+  onPress,
+  children,
+}: LoafCardProps): ReactNode {
   // The strip only helps the eye to find a card again, so any steady choice will do.
   const strip = STRIPS[name.length % STRIPS.length] ?? 'mint';
   return (
-    <ListCard strip={strip} onPress={() => router.push(`/recipe/${id}`)}>
+    <ListCard strip={strip} onPress={onPress}>
       <Text variant="cardTitle">{name}</Text>
       <Row gap="md" wrap>
         <Figure value={writeDuration(totalMin)} word={t('recipes.inAll')} />
         <Figure value={writePercent(hydration)} word={t('recipes.hydration')} />
       </Row>
+      {children}
+    </ListCard>
+  );
+}
+
+export interface SummaryCardProps extends RecipeSummary {
+  onOpen: (id: string) => void;
+}
+
+export const SummaryCard = memo(function SummaryCard({
+  id,
+  lastBakedAt,
+  onOpen,
+  ...recipe
+}: SummaryCardProps): ReactNode {
+  const format = useFormat();
+  return (
+    <LoafCard {...recipe} onPress={() => onOpen(id)}>
       <Row>
         <Pill
           label={
@@ -34,6 +60,6 @@ export const SummaryCard = memo(function SummaryCard(recipe: RecipeSummary): Rea
           }
         />
       </Row>
-    </ListCard>
+    </LoafCard>
   );
 });

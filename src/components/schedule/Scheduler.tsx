@@ -22,14 +22,22 @@ import { Screen } from '../frame/Screen';
 export interface SchedulerProps {
   recipeId: string;
   recipe: RecipeContent;
+  /** The time to open on. Without it one is proposed, after `lastPlan` if there is one. */
   initial?: Anchor;
+  lastPlan?: Anchor | null;
   /** Stores the plan. Gives the bake's id, or null if that failed. */
   onConfirm: (order: BakeOrder) => Promise<string | null>;
 }
 
-export function Scheduler({ recipeId, recipe, initial, onConfirm }: SchedulerProps): ReactNode {
+export function Scheduler({
+  recipeId,
+  recipe,
+  initial,
+  lastPlan = null,
+  onConfirm,
+}: SchedulerProps): ReactNode {
   const { ticker, notices } = useApp();
-  const plan = usePlan(recipe.steps, initial);
+  const plan = usePlan(recipe.steps, lastPlan, initial);
   const hasSteps = recipe.steps.length > 0;
 
   async function confirm(): Promise<void> {
@@ -47,7 +55,7 @@ export function Scheduler({ recipeId, recipe, initial, onConfirm }: SchedulerPro
   return (
     <Screen
       task
-      overline={t('recipe.schedule')}
+      overline={t('schedule.batch', { loaves: t('common.loaves', { count: recipe.loaves }) })}
       title={recipe.name}
       footer={
         <Button

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useFormat } from '@/hooks/useFormat';
+import { useSettings } from '@/hooks/useSettings';
 import { useTime } from '@/hooks/useTime';
 import {
   type Anchor,
@@ -8,6 +10,7 @@ import {
   type PlanMode,
   planSpan,
 } from '@/lib/planning/plan';
+import { proposeAnchor } from '@/lib/planning/propose';
 import type { Step } from '@/lib/recipe/types';
 import { floorTo, type Interval, MINUTE } from '@/lib/time';
 
@@ -29,9 +32,18 @@ export interface Plan {
   setTime(time: number | null): void;
 }
 
-export function usePlan(steps: Step[], initial?: Anchor): Plan {
+export function usePlan(steps: Step[], last: Anchor | null, initial?: Anchor): Plan {
+  const settings = useSettings();
+  const { timeZone } = useFormat();
   const minute = useTime((now) => floorTo(now, MINUTE));
-  const [choice, setChoice] = useState<Choice>(initial ?? { mode: 'startAt', anchorTime: null });
+  const [choice, setChoice] = useState((): Choice => {
+    const { mode, anchorTime } =
+      initial ?? proposeAnchor({ ...settings, steps, last, now: minute, timeZone });
+    return {
+      mode,
+      anchorTime: anchorTime === earliestAnchorTime(steps, mode, minute) ? null : anchorTime,
+    };
+  });
 
   function anchorAt(now: number): Anchor {
     const { mode, anchorTime } = choice;

@@ -6,10 +6,24 @@ import { useApp } from '@/hooks/useApp';
 import { useFormat } from '@/hooks/useFormat';
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
+import { TEMPERATURE_UNITS } from '@/lib/input/temperature';
 import { Card } from '@/ui/Card';
 import { Choice } from '@/ui/Choice';
 import { Section } from '@/ui/layout';
 import { RowLabel, rowStyles, SwitchRow } from '@/ui/SwitchRow';
+
+export function TemperatureUnitChoice(): ReactNode {
+  const { preferences } = useApp();
+  return (
+    <Choice
+      label={t('settings.temperatures')}
+      options={TEMPERATURE_UNITS}
+      labelOf={(unit) => `°${unit}`}
+      value={useSettings().temperatureUnit}
+      onChange={(temperatureUnit) => preferences.change({ temperatureUnit })}
+    />
+  );
+}
 
 export function Units(): ReactNode {
   const { preferences } = useApp();
@@ -26,6 +40,11 @@ export function Units(): ReactNode {
             value={settings.units}
             onChange={(units) => preferences.change({ units })}
           />
+        </View>
+        <Divider bold />
+        <View style={rowStyles.row}>
+          <RowLabel label={t('settings.temperatures')} />
+          <TemperatureUnitChoice />
         </View>
         <Divider bold />
         <SwitchRow

@@ -27,6 +27,8 @@ export const common = {
   recipes_other: '{{count}} recipes',
   bakes_one: '{{count}} bake',
   bakes_other: '{{count}} bakes',
+  loaves_one: '{{count}} loaf',
+  loaves_other: '{{count}} loaves',
   photos_one: '{{count}} photo',
   photos_other: '{{count}} photos',
   discard: {
@@ -40,6 +42,7 @@ export const common = {
 export const tabs = {
   recipes: 'Recipes',
   bakes: 'Active bakes',
+  calculator: 'Calculator',
   settings: 'Settings',
 } as const;
 

@@ -1,6 +1,7 @@
 export * from './about';
 export * from './backup';
 export * from './bake';
+export * from './calculator';
 export * from './common';
 export * from './editor';
 export * from './log';

@@ -7,7 +7,12 @@ export const recipes = {
   neverBaked: 'Not baked yet',
   empty: {
     title: 'No recipes yet',
-    body: 'Write down a loaf, and Loafclock will time every step.',
+    body: 'Start with one of ours or add your own, and Loafclock will time every step.',
+  },
+  builtIn: {
+    title: 'Built-in recipes',
+    choose: 'Choose a built-in recipe',
+    intro: 'The one you choose becomes yours to change. Each starts from a ripe, bubbly starter.',
   },
 } as const;
 
@@ -21,6 +26,17 @@ export const recipe = {
   notes: 'Notes',
   leeway: 'Can run {{range}}',
   schedule: 'Schedule bake',
+  share: 'Share as text',
+  loaves: 'Loaves',
+  ingredientsFor: 'Ingredients for {{loaves}}',
+  batch: { eachLoaf: 'Each loaf', totalFlour: 'Total flour', reset: 'Back to the written amounts' },
+  figures: {
+    dough: 'Dough',
+    prefermented: 'Prefermented flour',
+    withoutStarter: '{{percent}} hydration without the starter',
+    basis:
+      'The list’s percentages are of the flour you weigh out. Total flour and these figures count the starter’s flour too.',
+  },
   duplicate: 'Duplicate',
   copyName: '{{name}} copy',
   needsStep: 'A recipe needs at least one step to be scheduled',

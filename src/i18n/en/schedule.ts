@@ -1,4 +1,7 @@
 export const schedule = {
+  batch: 'Schedule {{loaves}}',
+  now: 'Now',
+  soonest: 'Soonest',
   modeLabel: 'Plan from',
   mode: { startAt: 'Start at', readyBy: 'Ready by' },
   changeTime: '{{mode}} {{time}}. Change',

@@ -6,6 +6,7 @@ export const settings = {
   check: 'Reminder check',
   units: 'Units',
   weights: 'Weights',
+  temperatures: 'Temperatures',
   clock24: '24-hour clock',
   subscription: 'Subscription',
 } as const;

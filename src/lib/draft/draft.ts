@@ -21,20 +21,27 @@ export interface Units {
   temperatureUnit: TemperatureUnit;
 }
 
-export interface IngredientLine {
+export interface TypedWeight {
+  weight: string;
+  /** What `weight` stands for when we wrote it, so that rounding it for show changes nothing. */
+  exactGrams?: number;
+}
+
+interface Line {
   key: string;
+  doubt?: Doubt;
+  /** Typing the amount settles a doubt, though its pasted line shows until the field is left. */
+  isRetyped?: boolean;
+}
+
+export interface IngredientLine extends Line, TypedWeight {
   name: string;
   kind: IngredientKind;
   /** Until the baker chooses, the kind follows the name. */
   isChosen: boolean;
-  weight: string;
-  /** What `weight` stands for when we wrote it, so that rounding it for show changes nothing. */
-  exactGrams?: number;
-  doubt?: Doubt;
 }
 
-export interface StepLine {
-  key: string;
+export interface StepLine extends Line {
   title: string;
   type: StepType;
   /** Until the baker chooses, the type follows the title. */
@@ -45,7 +52,6 @@ export interface StepLine {
   isLeewayFromLength?: boolean;
   place?: RestPlace;
   note: string;
-  doubt?: Doubt;
 }
 
 export interface Draft {
@@ -86,8 +92,11 @@ export function ingredientLine(
   { name, kind, grams }: Ingredient,
   unit: WeightUnit,
 ): IngredientLine {
-  const weight = writeWeight(grams, unit);
-  return { key: newKey(), name, kind, isChosen: true, weight, exactGrams: grams };
+  return { key: newKey(), name, kind, isChosen: true, ...writtenWeight(grams, unit) };
+}
+
+export function writtenWeight(grams: number, unit: WeightUnit): TypedWeight {
+  return { weight: writeWeight(grams, unit), exactGrams: grams };
 }
 
 export function stepLine(step: Step): StepLine {
@@ -125,15 +134,15 @@ export function typeOf(line: StepLine): StepType {
   return line.isChosen ? line.type : (guessStepType(line.title) ?? line.type);
 }
 
-export function weightOf({ weight, exactGrams }: IngredientLine, unit: WeightUnit): WeightReading {
+export function weightOf({ weight, exactGrams }: TypedWeight, unit: WeightUnit): WeightReading {
   return exactGrams === undefined ? readWeight(weight, unit) : { ok: true, grams: exactGrams };
 }
 
 /** Rewrites a readable weight as it was understood: "1.2kg" becomes "1,200 g". */
-export function withTidyWeight(line: IngredientLine, unit: WeightUnit): IngredientLine {
+export function withTidyWeight<Typed extends TypedWeight>(line: Typed, unit: WeightUnit): Typed {
   const reading = weightOf(line, unit);
   if (!reading.ok) return line;
-  return { ...line, weight: writeWeight(reading.grams, unit), exactGrams: reading.grams };
+  return { ...line, ...writtenWeight(reading.grams, unit) };
 }
 
 /** Rewrites a readable length as it was understood. A range's two ends move to the leeway. */
@@ -146,5 +155,9 @@ export function withTidyDuration(line: StepLine): StepLine {
 }
 
 export function retypedLength(line: StepLine, duration: string): Partial<StepLine> {
-  return line.isLeewayFromLength ? { duration, leeway: '' } : { duration };
+  return { duration, leeway: line.isLeewayFromLength ? '' : line.leeway, isRetyped: true };
+}
+
+export function openDoubt({ doubt, isRetyped }: Line): Doubt | undefined {
+  return isRetyped ? undefined : doubt;
 }

@@ -3,6 +3,7 @@ import {
   type Draft,
   type IngredientLine,
   kindOf,
+  openDoubt,
   type StepLine,
   typeOf,
   type Units,
@@ -26,6 +27,9 @@ export type Problem =
   | 'nameTooLong'
   | 'notesTooLong'
   | 'starterHydration'
+  | 'target'
+  | 'starterTooWet'
+  | 'batch'
   | 'loaves'
   | 'temperature'
   | 'unsettled'
@@ -64,7 +68,7 @@ export function readIngredient(
   line: IngredientLine,
   { units, nameOfKind }: ReadOptions,
 ): Checked<Ingredient, IngredientLine> {
-  const doubt = line.doubt && 'unsettled';
+  const doubt = openDoubt(line) && 'unsettled';
   if (isBlank(line.name, line.weight)) return { problems: { doubt } };
   const kind = kindOf(line);
   const name = line.name.trim() || (line.kind === 'other' ? '' : nameOfKind(line.kind));
@@ -83,7 +87,7 @@ export function readIngredient(
 }
 
 export function readStep(typed: StepLine): Checked<Step, StepLine> {
-  const doubt = typed.doubt && 'unsettled';
+  const doubt = openDoubt(typed) && 'unsettled';
   if (isBlank(typed.title, typed.duration, typed.note)) return { problems: { doubt } };
   const line = withTidyDuration(typed);
   const title = line.title.trim();

@@ -30,7 +30,11 @@ export function doughTotals(ingredients: Weighed[], starterHydration: number): F
 /** Water as a share of flour, to one decimal. Null when there is no flour. */
 export function hydrationPercent(ingredients: Weighed[], starterHydration: number): number | null {
   const { flour, water } = doughTotals(ingredients, starterHydration);
-  return flour === 0 ? null : roundTo((water * 100) / flour, 1);
+  return percentOf(water, flour);
+}
+
+export function percentOf(grams: number, flour: number): number | null {
+  return flour === 0 ? null : roundTo((grams * 100) / flour, 1);
 }
 
 const ENRICHED_SHARE_OF_FLOUR = 0.15;

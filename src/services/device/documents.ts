@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { Documents } from '../documents';
 
@@ -22,6 +23,10 @@ export const deviceDocuments: Documents = {
       handle.close();
     }
     await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
   },
 
   async pick() {

@@ -1,0 +1,33 @@
+export const calculator = {
+  workOut: 'Work out',
+  mode: { hydration: 'Hydration', water: 'Water', temperature: 'Temperature' },
+  result: { hydration: 'Hydration', water: 'Water to add', temperature: 'Water temperature' },
+  prompt: { hydration: 'Enter your flour and water', water: 'Enter your flour and a target' },
+  totals: 'Total flour {{flour}} · total water {{water}}',
+  field: {
+    flour: 'Flour',
+    water: 'Water',
+    starter: 'Starter',
+    starterHydration: 'Starter hydration',
+    target: 'Target hydration',
+  },
+  apply: 'Apply to recipe',
+  which: 'Which recipe?',
+  toNew: 'A new recipe',
+  firstRecipe: 'These amounts can start your first.',
+  kitchen: {
+    dough: 'Wanted dough',
+    room: 'Room',
+    flour: 'Flour',
+    starter: 'Starter',
+    ifAny: 'if any',
+    unreadable: 'That isn’t a kitchen temperature in °{{unit}}.',
+  },
+  mixing: { title: 'Mixing', stirred: 'No knead', hand: 'By hand', mixer: 'Stand mixer' },
+  advice: {
+    incomplete: 'Enter the dough, room and flour',
+    fine: 'Mix with water this warm',
+    tooCold: 'That is ice. Chill the flour too.',
+    tooHot: 'That would harm the starter. Use cooler water and a warmer spot.',
+  },
+} as const;
