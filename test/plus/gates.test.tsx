@@ -41,6 +41,14 @@ it('stops a duplicate that would be a fourth recipe', async () => {
   expect(heading('Add another recipe with Plus')).toBeVisible();
 });
 
+it.each(['/recipe/built-in', '/recipe/paste'])('stops a fourth recipe at %s', async (link) => {
+  await addRecipes(3);
+
+  await openApp(link);
+
+  expect(heading('Add another recipe with Plus')).toBeVisible();
+});
+
 it('counts a bake that is only scheduled as the one free bake', async () => {
   const [id] = await addRecipes(1);
   await phone.addBake(id, { mode: 'startAt', anchorTime: at('09:00', 3) });
