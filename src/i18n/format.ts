@@ -1,3 +1,4 @@
+import { writeTemperature } from '@/lib/input/temperature';
 import { writeWeight } from '@/lib/input/write';
 import type { Settings } from '@/lib/settings';
 import { daysBetween, localTime } from '@/lib/time';
@@ -9,6 +10,7 @@ export interface Format {
   timeZone: string;
   clock24: boolean;
   weight(grams: number): string;
+  temperature(celsius: number): string;
   /** "14:30" or "2:30 PM". */
   clock(time: number): string;
   /** "Sat 9 Jan", with the year if it is another one. */
@@ -23,16 +25,18 @@ export interface Format {
   moment(time: number): string;
 }
 
+export function clockFace(time: number, timeZone: string, clock24: boolean): string {
+  return localTime(time, timeZone).toFormat(clock24 ? 'HH:mm' : 'h:mm\u00a0a');
+}
+
 export function createFormat(
-  settings: Pick<Settings, 'units' | 'clock24'>,
+  settings: Settings,
   { now, timeZone, phoneUses24Hours }: { now: number; timeZone: string; phoneUses24Hours: boolean },
 ): Format {
   const clock24 = settings.clock24 ?? phoneUses24Hours;
   const daysAway = (time: number): number => daysBetween(now, time, timeZone);
 
-  function clock(time: number): string {
-    return localTime(time, timeZone).toFormat(clock24 ? 'HH:mm' : 'h:mm\u00a0a');
-  }
+  const clock = (time: number): string => clockFace(time, timeZone, clock24);
 
   function date(time: number): string {
     const local = localTime(time, timeZone);
@@ -56,6 +60,7 @@ export function createFormat(
     timeZone,
     clock24,
     weight: (grams) => writeWeight(grams, settings.units),
+    temperature: (celsius) => writeTemperature(celsius, settings.temperatureUnit),
     clock,
     date,
     day(time) {

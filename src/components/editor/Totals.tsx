@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import { t } from '@/i18n';
-import { doughOf, minutesOf } from '@/lib/draft/totals';
+import { doughOf, typedMinutes } from '@/lib/draft/totals';
 import { hydrationPercent } from '@/lib/formula/hydration';
 import { writeDuration, writePercent } from '@/lib/input/write';
 import { Column } from '@/ui/layout';
@@ -16,7 +16,7 @@ export function Totals(): ReactNode {
     return dough && hydrationPercent(dough.ingredients, dough.starterHydration);
   });
   const steps = useEditorState(({ draft }) => draft.steps);
-  const minutes = useMemo(() => minutesOf(steps), [steps]);
+  const minutes = useMemo(() => typedMinutes(steps), [steps]);
   return (
     <>
       <Total label={t('recipe.hydration')} value={writePercent(hydration)} />

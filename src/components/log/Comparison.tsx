@@ -93,7 +93,12 @@ function Side({ record: { bake, log, photos } }: { record: BakeRecord }): ReactN
 }
 
 function rowOf({ measure, name, values }: ComparedLine, format: Format): TableRow {
-  const write = { hydration: writePercent, weight: format.weight, length: writeDuration }[measure];
+  const write = {
+    hydration: writePercent,
+    temperature: format.temperature,
+    weight: format.weight,
+    length: writeDuration,
+  }[measure];
   return {
     name: measure === 'weight' || measure === 'length' ? name : t(`compare.measure.${measure}`),
     cells: values.map((value) => (value === null ? '—' : write(value))),

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useApp } from '@/hooks/useApp';
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
+import { minutesOf } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
 import { writeDuration, writePercent } from '@/lib/input/write';
-import { actualMinutes } from '@/lib/log/asBaked';
 import type { BakeRecord } from '@/lib/log/types';
 import { MINUTE } from '@/lib/time';
 import { Button } from '@/ui/Button';
@@ -67,6 +67,9 @@ export function RecordView({ record }: { record: BakeRecord }): ReactNode {
             label={t('record.took')}
             value={writeDuration((log.finishedAt - bake.startTime) / MINUTE)}
           />
+          {bake.doughTempC !== null && (
+            <Tile label={t('recipe.figures.dough')} value={format.temperature(bake.doughTempC)} />
+          )}
         </Row>
         <Notes text={log.notes} />
         <CompareButtons bakeId={bake.id} />
@@ -83,7 +86,7 @@ export function RecordView({ record }: { record: BakeRecord }): ReactNode {
 function timingRows({ steps, recipeSnapshot }: Bake): TableRow[] {
   return steps.map((step) => {
     const planned = recipeSnapshot.steps[step.position]?.durationMin ?? step.durationMin;
-    const actual = actualMinutes(step);
+    const actual = minutesOf(step);
     return {
       name: step.title,
       cells: [planned, actual].map(writeDuration),

@@ -40,6 +40,7 @@ export const history = {
 
 export const record = {
   again: 'Bake it like this again',
+  origin: 'As baked on {{date}}, with rests as long as they really ran',
   took: 'Start to finish',
   planned: 'Planned',
   actual: 'Actual',
@@ -67,5 +68,5 @@ export const compare = {
   differed: 'What differed',
   same: 'The same in both',
   noDifference: 'These two had the same formula and timings',
-  measure: { hydration: 'Hydration' },
+  measure: { hydration: 'Hydration', temperature: 'Dough temperature' },
 } as const;

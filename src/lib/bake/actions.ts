@@ -5,7 +5,7 @@
  */
 import { MINUTE } from '../time';
 import { catchUp } from './catchUp';
-import { currentStep, pendingFrom, withStep } from './steps';
+import { currentStep, minutesOf, pendingFrom, withStep } from './steps';
 import type { Bake, BakeStep } from './types';
 
 export interface StepRef {
@@ -41,6 +41,25 @@ export function extendStep(
     durationMin: step.durationMin + minutes,
     plannedEnd: step.plannedEnd + minutes * MINUTE,
   });
+}
+
+/** Gives running or upcoming rests new lengths: all of them, or none if any can't have its own. */
+export function setRestLengths(
+  stored: Bake,
+  lengths: (StepRef & { minutes: number })[],
+  now: number,
+): Bake {
+  const bake = catchUp(stored, now);
+  let changed = bake;
+  for (const { position, minutes } of lengths) {
+    const step = changed.steps[position];
+    const isAhead = step?.state === 'current' || step?.state === 'pending';
+    if (!isAhead || step.type !== 'rest') return bake;
+    const plannedEnd = step.plannedEnd + (minutes - minutesOf(step)) * MINUTE;
+    if (plannedEnd <= now) return bake;
+    changed = withStep(changed, { ...step, durationMin: minutes, plannedEnd });
+  }
+  return changed;
 }
 
 export function finishStep(stored: Bake, { position }: StepRef, now: number): Bake {

@@ -1,6 +1,15 @@
 import * as fc from 'fast-check';
 
-import { cancel, extendStep, finishStep, pause, reopenStep, resume, startNow } from './actions';
+import {
+  cancel,
+  extendStep,
+  finishStep,
+  pause,
+  reopenStep,
+  resume,
+  setRestLengths,
+  startNow,
+} from './actions';
 import { catchUp } from './catchUp';
 import { currentStep, endOf } from './steps';
 import { at, plannedBake, stepStates } from '../../../test/support/builders';
@@ -10,6 +19,7 @@ const ACTIONS = {
   extendStep,
   finishStep,
   reopenStep,
+  setLength: (bake, step, now) => setRestLengths(bake, [step], now),
   wait: wholeBake(catchUp),
   pause: wholeBake(pause),
   resume: wholeBake(resume),

@@ -1,9 +1,14 @@
-import { SECOND } from '../time';
+import { MINUTE, SECOND } from '../time';
 import type { Bake, BakeStep } from './types';
 import { layOut } from '../planning/plan';
 
 export function endOf(step: BakeStep): number {
   return step.actualEnd ?? step.plannedEnd;
+}
+
+/** How long a step ran or is set to run. Pauses count, because dough goes on rising through them. */
+export function minutesOf(step: BakeStep): number {
+  return Math.round((endOf(step) - step.plannedStart) / MINUTE);
 }
 
 export function currentStep(bake: Bake): BakeStep | undefined {

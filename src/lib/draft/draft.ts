@@ -3,8 +3,14 @@ import { readDuration } from '../input/duration';
 import { type TemperatureUnit, writeTemperature } from '../input/temperature';
 import { readWeight, type WeightReading, type WeightUnit } from '../input/weight';
 import { writeDuration, writeLeeway, writeWeight } from '../input/write';
+import { usualLeeway } from '../planning/leeway';
 import { guessKind, guessStepType } from '../recipe/guess';
-import { DEFAULT_DOUGH_CELSIUS, DEFAULT_STARTER_HYDRATION, leewayOf } from '../recipe/recipe';
+import {
+  DEFAULT_DOUGH_CELSIUS,
+  DEFAULT_STARTER_HYDRATION,
+  FRIDGE_LEEWAY,
+  leewayOf,
+} from '../recipe/recipe';
 import type {
   Ingredient,
   IngredientKind,
@@ -156,6 +162,14 @@ export function withTidyDuration(line: StepLine): StepLine {
 
 export function retypedLength(line: StepLine, duration: string): Partial<StepLine> {
   return { duration, leeway: line.isLeewayFromLength ? '' : line.leeway, isRetyped: true };
+}
+
+/** Marking a rest as in the fridge proposes a leeway, unless it has one. */
+export function placed(line: StepLine, place: RestPlace | undefined): Partial<StepLine> {
+  if (place !== 'fridge' || line.leeway.trim() !== '') return { place };
+  const length = readDuration(line.duration);
+  const leeway = length.ok ? usualLeeway(length.durationMin, place) : FRIDGE_LEEWAY;
+  return { place, leeway: writeLeeway(leeway), isLeewayFromLength: false };
 }
 
 export function openDoubt({ doubt, isRetyped }: Line): Doubt | undefined {

@@ -25,7 +25,7 @@ export function doughOf(draft: Draft, unit: WeightUnit): Dough | null {
   return { ingredients, starterHydration: starter.percent };
 }
 
-export function minutesOf(steps: StepLine[]): number | null {
+export function typedMinutes(steps: StepLine[]): number | null {
   let total = 0;
   for (const line of steps) {
     const length = readDuration(line.duration);

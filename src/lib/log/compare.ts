@@ -1,10 +1,10 @@
+import { minutesOf } from '../bake/steps';
 import type { Bake } from '../bake/types';
 import { roundTo } from '../numbers';
 import { searchable } from '../search';
-import { actualMinutes } from './asBaked';
 
 export interface ComparedLine {
-  measure: 'hydration' | 'weight' | 'length';
+  measure: 'hydration' | 'temperature' | 'weight' | 'length';
   name: string;
   /** Null where that bake had no such ingredient or step. */
   values: [number | null, number | null];
@@ -14,9 +14,10 @@ interface Measurement extends Pick<ComparedLine, 'measure' | 'name'> {
   value: number | null;
 }
 
-function measurementsOf({ hydration, recipeSnapshot, steps }: Bake): Measurement[] {
+function measurementsOf({ hydration, doughTempC, recipeSnapshot, steps }: Bake): Measurement[] {
   return [
     { measure: 'hydration', name: '', value: hydration },
+    { measure: 'temperature', name: '', value: doughTempC },
     ...recipeSnapshot.ingredients.map(({ name, grams }): Measurement => ({
       measure: 'weight',
       name,
@@ -25,7 +26,7 @@ function measurementsOf({ hydration, recipeSnapshot, steps }: Bake): Measurement
     ...steps.map((step): Measurement => ({
       measure: 'length',
       name: step.title,
-      value: actualMinutes(step),
+      value: minutesOf(step),
     })),
   ];
 }
@@ -41,7 +42,7 @@ function byIdentity(bake: Bake): Map<string, Measurement> {
   return lines;
 }
 
-const ORDER: ComparedLine['measure'][] = ['hydration', 'weight', 'length'];
+const ORDER: ComparedLine['measure'][] = ['hydration', 'temperature', 'weight', 'length'];
 
 export function compareBakes(left: Bake, right: Bake): Record<'differed' | 'same', ComparedLine[]> {
   const [ofLeft, ofRight] = [byIdentity(left), byIdentity(right)];

@@ -14,9 +14,12 @@ export interface BusyWindow {
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 export const DEFAULT_SLEEP: BusyWindow = { from: '23:00', to: '06:00', days: EVERY_DAY };
 
+export const WORKING_WEEK: BusyWindow = { from: '09:00', to: '17:00', days: [1, 2, 3, 4, 5] };
+
 /** Every occurrence of the windows that touches a span of time. */
 export function busyIntervals(windows: BusyWindow[], span: Interval, timeZone: string): Interval[] {
   const intervals: Interval[] = [];
+  if (windows.length === 0) return intervals;
   // A window that began the evening before may still be open.
   let day = localTime(span.start, timeZone).minus({ days: 1 }).startOf('day');
   while (day.toMillis() <= span.end) {
@@ -35,8 +38,20 @@ function atClock(day: DateTime, clock: string): number {
   return day.set({ hour, minute }).toMillis();
 }
 
-/** The baker is needed to start any step, and all through a hands-on one. */
-export function clashes(step: Interval & { type: StepType }, busy: Interval[]): boolean {
-  const neededUntil = step.type === 'active' ? step.end : step.start + 1;
-  return busy.some(({ start, end }) => start < neededUntil && end > step.start);
+type Timed = Interval & { type: StepType };
+
+/**
+ * The times at which a step can't start because of a busy interval. The baker is needed to start any
+ * step, and all through a hands-on one, which may end just as the interval begins.
+ */
+export function clashingStarts(step: Timed, busy: Interval): Interval {
+  if (step.type === 'rest') return busy;
+  return { start: busy.start - (step.end - step.start) + 1, end: busy.end };
+}
+
+export function clashes(step: Timed, busy: Interval[]): boolean {
+  return busy.some((interval) => {
+    const { start, end } = clashingStarts(step, interval);
+    return step.start >= start && step.start < end;
+  });
 }
