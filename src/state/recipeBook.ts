@@ -12,6 +12,7 @@ import {
 } from '@/data/recipes';
 import { causeOf } from '@/lib/errors';
 import { asWritten, type Batch } from '@/lib/formula/batch';
+import { loosened } from '@/lib/planning/leeway';
 import type { Anchor } from '@/lib/planning/plan';
 import type { Recipe, RecipeContent, RecipeSummary } from '@/lib/recipe/types';
 import { writeRecipeText } from '@/lib/text/share';
@@ -38,6 +39,8 @@ export interface RecipeBook {
   /** Saves over `original`, or as a new recipe. Gives its id, or null if it couldn't be saved. */
   save(content: RecipeContent, original?: Recipe): Promise<string | null>;
   rememberBatch(id: string, batch: Batch): Promise<boolean>;
+  /** Gives the longest rest some leeway. */
+  loosen(recipe: Recipe, batch: Batch): Promise<boolean>;
   share(recipe: RecipeContent): Promise<void>;
   remove(id: string): Promise<boolean>;
 }
@@ -78,6 +81,11 @@ export function createRecipeBook({ services, storage, bakes, album, messages }: 
     },
 
     rememberBatch: (id, batch) => storage.save((sql) => saveBatch(sql, id, batch)),
+    loosen: (recipe, batch) =>
+      storage.save(async (sql) => {
+        await saveRecipe(sql, loosened(recipe), services.newId);
+        await saveBatch(sql, recipe.id, batch);
+      }),
     share: (recipe) =>
       services.documents
         .shareText(writeRecipeText(recipe))

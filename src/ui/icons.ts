@@ -6,6 +6,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
@@ -31,6 +32,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Image from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
+import Layers from 'lucide-react-native/icons/layers';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Pause from 'lucide-react-native/icons/pause';
@@ -42,6 +44,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wheat from 'lucide-react-native/icons/wheat';
@@ -50,6 +53,7 @@ import X from 'lucide-react-native/icons/x';
 export const ICONS = {
   add: Plus,
   alert: CircleAlert,
+  away: BriefcaseBusiness,
   back: ArrowLeft,
   bell: BellRing,
   bellOff: BellOff,
@@ -82,6 +86,7 @@ export const ICONS = {
   minus: Minus,
   moon: Moon,
   more: EllipsisVertical,
+  overlap: Layers,
   paste: ClipboardPaste,
   pause: Pause,
   play: Play,
@@ -92,6 +97,7 @@ export const ICONS = {
   settings: Settings,
   share: Share,
   star: Star,
+  thermometer: Thermometer,
   timer: Timer,
   up: ArrowUp,
   wheat: Wheat,

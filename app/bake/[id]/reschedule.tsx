@@ -6,6 +6,7 @@ import { Scheduler } from '@/components/schedule/Scheduler';
 import { useBakeRule } from '@/hooks/useBakeRule';
 import { useOpenBake } from '@/hooks/useOpenBakes';
 import { type BakeOrder, replan } from '@/lib/bake/create';
+import { asBaked } from '@/lib/log/asBaked';
 
 export default function RescheduleRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -25,8 +26,9 @@ export default function RescheduleRoute(): ReactNode {
   return (
     <Scheduler
       recipeId={bake.recipeId}
-      recipe={bake.recipeSnapshot}
-      initial={bake}
+      recipe={asBaked(bake)}
+      replanning={bake}
+      doughTempC={bake.doughTempC}
       onConfirm={confirm}
     />
   );

@@ -8,7 +8,7 @@ import { scaled } from '@/lib/formula/batch';
 import { contentOf } from '@/lib/recipe/recipe';
 
 export default function ScheduleRoute(): ReactNode {
-  const { bakes } = useApp();
+  const { bakes, recipes } = useApp();
   return (
     <RouteRecipe task>
       {({ recipe, batch, lastPlan }) => (
@@ -17,6 +17,7 @@ export default function ScheduleRoute(): ReactNode {
             recipeId={recipe.id}
             recipe={scaled(contentOf(recipe), batch)}
             lastPlan={lastPlan}
+            onLoosen={() => recipes.loosen(recipe, batch)}
             onConfirm={bakes.schedule}
           />
         </Gated>

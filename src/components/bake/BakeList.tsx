@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
@@ -11,19 +11,32 @@ import { readyTime } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
 import { Button, IconButton } from '@/ui/Button';
 import { Card, ListCard } from '@/ui/Card';
+import { Choice } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
 import { bodyStyles } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
 
+import { Agenda } from './Agenda';
 import { Countdown } from './Countdown';
 import { standingOf } from './standing';
 import { Empty } from '../frame/Empty';
 import { TabScreen } from '../frame/TabScreen';
 
+const VIEWS = ['bakes', 'agenda'] as const;
 const COUNTED_STATES = ['running', 'paused', 'scheduled', 'finished'] as const;
 
 export function BakeList(): ReactNode {
   const bakes = useOpenBakes();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('bakes');
+  const head = bakes.some(isActive) ? (
+    <Choice
+      label={t('bake.show')}
+      options={VIEWS}
+      labelOf={(option) => t(`bakes.view.${option}`)}
+      value={view}
+      onChange={setView}
+    />
+  ) : null;
   const counts = COUNTED_STATES.flatMap((state) => {
     const number = bakes.filter((bake) => bake.state === state).length;
     return number > 0 ? t(`bakes.count.${state}`, { number }) : [];
@@ -41,16 +54,21 @@ export function BakeList(): ReactNode {
         />
       }
     >
-      <FlatList
-        data={bySoonestDue(bakes)}
-        renderItem={({ item }) =>
-          isActive(item) ? <UnderWay bake={item} /> : <ReadyToLog bake={item} />
-        }
-        ListEmptyComponent={NoBakes}
-        initialNumToRender={5}
-        windowSize={5}
-        contentContainerStyle={bodyStyles.content}
-      />
+      {head && view === 'agenda' ? (
+        <Agenda bakes={bakes} head={head} />
+      ) : (
+        <FlatList
+          ListHeaderComponent={head}
+          data={bySoonestDue(bakes)}
+          renderItem={({ item }) =>
+            isActive(item) ? <UnderWay bake={item} /> : <ReadyToLog bake={item} />
+          }
+          ListEmptyComponent={NoBakes}
+          initialNumToRender={5}
+          windowSize={5}
+          contentContainerStyle={bodyStyles.content}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -2,8 +2,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { currentStep, endOf, readyTime } from '@/lib/bake/steps';
+import { currentStep } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
 import { Choice } from '@/ui/Choice';
 import { Section } from '@/ui/layout';
@@ -11,15 +12,18 @@ import { Scroll } from '@/ui/Scroll';
 
 import { BakeActions } from './BakeActions';
 import { CancelBake } from './CancelBake';
+import { ChangeLength } from './ChangeLength';
 import { NowBlock } from './NowBlock';
 import { Progress } from './Progress';
-import { useProjected } from './useProjected';
+import { Refit } from './Refit';
+import { type LiveStep, useLiveSteps } from './useLiveSteps';
 import { Screen } from '../frame/Screen';
 import { NoticeTrouble } from '../notices/NoticeTrouble';
 import { IngredientList } from '../recipe/IngredientList';
 import { Notes } from '../recipe/Notes';
 import { ClockChange } from '../schedule/ClockChange';
-import { Timeline, type TimelineStep } from '../timeline/Timeline';
+import { clashWords } from '../schedule/fitWords';
+import { Timeline } from '../timeline/Timeline';
 
 const VIEWS = ['steps', 'ingredients'] as const;
 
@@ -28,6 +32,8 @@ export function LiveBake({ bake }: { bake: Bake }): ReactNode {
   const isFocused = useIsFocused();
   const isHandsOn = bake.state === 'running' && currentStep(bake)?.type === 'active';
   const recipe = bake.recipeSnapshot;
+  const steps = useLiveSteps(bake);
+  const warning = clashWords(steps, useFormat());
 
   return (
     <Screen title={recipe.name} footer={<BakeActions bake={bake} />}>
@@ -36,6 +42,7 @@ export function LiveBake({ bake }: { bake: Bake }): ReactNode {
         <NowBlock bake={bake} />
         <Progress bake={bake} />
         <NoticeTrouble />
+        {warning && bake.state === 'running' && <Refit bake={bake} warning={warning} />}
         <Choice
           label={t('bake.show')}
           options={VIEWS}
@@ -44,7 +51,7 @@ export function LiveBake({ bake }: { bake: Bake }): ReactNode {
           onChange={setView}
         />
         {view === 'steps' ? (
-          <BakeSteps bake={bake} />
+          <BakeSteps bake={bake} steps={steps} />
         ) : (
           <>
             <IngredientList recipe={recipe} />
@@ -64,22 +71,20 @@ function StayAwake(): ReactNode {
   return null;
 }
 
-function BakeSteps(props: { bake: Bake }): ReactNode {
-  const bake = useProjected(props.bake);
-  const steps = bake.steps.map((step): TimelineStep => ({
-    ...step,
-    start: step.plannedStart,
-    end: endOf(step),
-    note: bake.recipeSnapshot.steps[step.position]?.note ?? '',
-  }));
+function BakeSteps({ bake, steps }: { bake: Bake; steps: LiveStep[] }): ReactNode {
   const done = steps.filter((step) => step.state === 'done');
-  const ahead = steps.slice(done.length);
-  const end = readyTime(bake);
+  const ahead = steps.slice(done.length).map((step) => ({
+    ...step,
+    action: step.type === 'rest' && bake.state !== 'paused' && (
+      <ChangeLength look="quiet" height="target" bakeId={bake.id} step={step} />
+    ),
+  }));
+  const span = { start: ahead[0]?.start ?? 0, end: ahead.at(-1)?.end ?? 0 };
 
   return (
     <>
-      <ClockChange span={{ start: ahead[0]?.start ?? end, end }} />
-      <Timeline steps={ahead} readyAt={end} />
+      <ClockChange span={span} />
+      <Timeline steps={ahead} readyAt={span.end} />
       {done.length > 0 && (
         <Section title={t('bake.doneSteps')}>
           <Timeline steps={done} />

@@ -11,6 +11,7 @@ import { Block } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
+import { ChangeLength } from './ChangeLength';
 import { Countdown } from './Countdown';
 import { standingOf } from './standing';
 
@@ -51,6 +52,7 @@ export function NowBlock({ bake }: { bake: Bake }): ReactNode {
             />
           ))}
           <Button {...big} label={t('bake.pause')} onPress={() => apply(pause)} />
+          {step.type === 'rest' && <ChangeLength {...big} bakeId={bake.id} step={step} />}
         </Row>
       )}
     </Block>

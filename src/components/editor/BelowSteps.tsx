@@ -24,6 +24,12 @@ export function BelowSteps({ children }: { children: ReactNode }): ReactNode {
         <AddFolds label={t('editor.folds.title')} index={end} />
       </Row>
       <DetailField
+        amount
+        field="writtenFor"
+        label={t('editor.writtenFor.label')}
+        hint={t('editor.writtenFor.hint')}
+      />
+      <DetailField
         multiline
         field="notes"
         label={t('recipe.notes')}

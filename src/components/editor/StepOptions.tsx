@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { t } from '@/i18n';
-import { type StepLine, typeOf } from '@/lib/draft/draft';
+import { placed, type StepLine, typeOf } from '@/lib/draft/draft';
+import { REST_PLACES } from '@/lib/recipe/types';
 import { SmallButton } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
 import { Field } from '@/ui/Field';
 import { Row } from '@/ui/layout';
 
@@ -20,6 +22,17 @@ export function StepOptions({ line, index, errors }: StepOptionsProps): ReactNod
   const isLast = useEditorState(({ draft }) => index === draft.steps.length - 1);
   return (
     <>
+      {typeOf(line) === 'rest' && (
+        <Choice
+          label={t('editor.place')}
+          options={[...REST_PLACES, 'neither'] as const}
+          labelOf={(place) => t(`recipe.place.${place}`)}
+          value={line.place ?? 'neither'}
+          onChange={(place) =>
+            editor.changeStep(line.key, placed(line, place === 'neither' ? undefined : place))
+          }
+        />
+      )}
       {typeOf(line) === 'rest' && (
         <Field
           amount

@@ -88,6 +88,7 @@ function hintOf(line: StepLine): string {
   const { duration, leeway } = withTidyDuration(line);
   return [
     understoodAs(line.duration, duration),
+    typeOf(line) === 'rest' && line.place && t(`recipe.place.${line.place}`),
     typeOf(line) === 'rest' && leeway && t('recipe.leeway', { range: leeway }),
     line.note.trim() && t('editor.hasNote'),
   ]

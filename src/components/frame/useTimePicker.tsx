@@ -5,7 +5,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { floorTo, MINUTE } from '@/lib/time';
 import type { TimePickerProps } from '@/services/timePicker';
 
-export type TimeQuestion = Pick<TimePickerProps, 'title' | 'mode' | 'value' | 'onPick'>;
+export type TimeQuestion = Pick<
+  TimePickerProps,
+  'title' | 'mode' | 'value' | 'timeZone' | 'onPick'
+>;
 
 /** The phone's own picker. `picker` is to be rendered inside the screen. */
 export function useTimePicker({ onPick, ...question }: TimeQuestion): {
@@ -13,14 +16,14 @@ export function useTimePicker({ onPick, ...question }: TimeQuestion): {
   picker: ReactNode;
 } {
   const { TimePicker } = useApp().services;
-  const { timeZone, clock24 } = useFormat();
+  const { clock24 } = useFormat();
   const [isOpen, setOpen] = useState(false);
   return {
     open: () => setOpen(true),
     picker: isOpen && (
       <TimePicker
         {...question}
-        timeZone={timeZone}
+
         clock24={clock24}
         onPick={(time) => {
           setOpen(false);

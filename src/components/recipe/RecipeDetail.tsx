@@ -87,7 +87,7 @@ export function RecipeDetail({ recipe, batch: remembered }: RecipeInUse): ReactN
         <IngredientList recipe={toMake} />
         {recipe.ingredients.length > 0 && <FormulaFigures recipe={toMake} />}
         {steps.length > 0 ? (
-          <StepList steps={steps} />
+          <StepList recipe={recipe} />
         ) : (
           <Callout
             icon="info"

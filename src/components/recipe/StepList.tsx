@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 
+import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { writeDuration, writeLeeway } from '@/lib/input/write';
 import { layOut } from '@/lib/planning/plan';
 import { leewayOf, totalMinutes } from '@/lib/recipe/recipe';
-import type { Step } from '@/lib/recipe/types';
+import type { RecipeContent, Step } from '@/lib/recipe/types';
 import { MINUTE } from '@/lib/time';
 import { Card } from '@/ui/Card';
 import { Row, Section } from '@/ui/layout';
@@ -15,10 +16,21 @@ import { STEP_LOOK } from './looks';
 import { LengthPill } from '../timeline/LengthPill';
 import { RailRow } from '../timeline/RailRow';
 
-export const StepList = memo(function StepList({ steps }: { steps: Step[] }): ReactNode {
+export const StepList = memo(function StepList({
+  recipe: { steps, writtenForC },
+}: {
+  recipe: RecipeContent;
+}): ReactNode {
+  const temperature = useFormat().temperature(writtenForC);
   const totalMin = totalMinutes(steps);
   return (
-    <Section title={t('recipe.steps')}>
+    <Section
+      title={
+        steps.some((step) => step.place === 'counter')
+          ? t('recipe.stepsAt', { temperature })
+          : t('recipe.steps')
+      }
+    >
       <Card flush>
         {layOut(steps, 0).map((step, index) => (
           <RailRow
@@ -43,6 +55,10 @@ interface StepTimingProps {
 
 function StepTiming({ step, offsetMin, totalMin }: StepTimingProps): ReactNode {
   const leeway = leewayOf(step);
+  const facts = [
+    step.place && t(`recipe.place.${step.place}`),
+    leeway && t('recipe.leeway', { range: writeLeeway(leeway) }),
+  ].filter(Boolean);
   return (
     <>
       <Row gap="xs" wrap>
@@ -50,9 +66,9 @@ function StepTiming({ step, offsetMin, totalMin }: StepTimingProps): ReactNode {
         <Tile small label={t('recipe.timing.fromStart')} value={writeDuration(offsetMin)} />
         <Tile small label={t('recipe.timing.toEnd')} value={writeDuration(totalMin - offsetMin)} />
       </Row>
-      {leeway && (
+      {facts.length > 0 && (
         <Text variant="captionStrong" color="mintText">
-          {t('recipe.leeway', { range: writeLeeway(leeway) })}
+          {facts.join(' · ')}
         </Text>
       )}
       {step.note !== '' && <Text variant="small">{step.note}</Text>}

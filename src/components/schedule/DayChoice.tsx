@@ -5,24 +5,27 @@ import { t } from '@/i18n';
 import { addDays, daysBetween, localTime } from '@/lib/time';
 import { Choice } from '@/ui/Choice';
 
-export interface DayChoiceProps {
-  /** The earliest time that can be chosen. Its day is the first on offer. */
-  earliest: number;
-  value: number;
-  onChange: (time: number) => void;
-}
+import type { Plan } from './usePlan';
 
-/** Moves the chosen time to one of the next few days, in one tap. */
-export function DayChoice({ earliest, value, onChange }: DayChoiceProps): ReactNode {
+const OPTIONS: ('soonest' | number)[] = ['soonest', 0, 1, 2];
+
+/** Moves the plan, in one tap, to right away or to the same time on one of the first days it could be. */
+export function DayChoice({ plan: { anchor, earliest, setTime } }: { plan: Plan }): ReactNode {
   const { timeZone } = useFormat();
-  const chosen = daysBetween(earliest, value, timeZone);
+  const daysOn = daysBetween(earliest, anchor.anchorTime, timeZone);
   return (
     <Choice
       label={t('schedule.day')}
-      options={[0, 1, 2, 3]}
-      labelOf={(days) => localTime(addDays(earliest, days, timeZone), timeZone).toFormat('ccc d')}
-      value={chosen}
-      onChange={(days) => onChange(addDays(value, days - chosen, timeZone))}
+      options={OPTIONS}
+      labelOf={(option) =>
+        option === 'soonest'
+          ? t(`schedule.soonest.${anchor.mode}`)
+          : localTime(addDays(earliest, option, timeZone), timeZone).toFormat('ccc d')
+      }
+      value={anchor.anchorTime === earliest ? 'soonest' : daysOn}
+      onChange={(option) =>
+        setTime(option === 'soonest' ? null : addDays(anchor.anchorTime, option - daysOn, timeZone))
+      }
     />
   );
 }

@@ -2,41 +2,53 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
-import { busyIntervals, clashes, DEFAULT_SLEEP } from '@/lib/planning/busyHours';
+import { withClashes } from '@/lib/planning/clashes';
 import { layOut } from '@/lib/planning/plan';
-import type { Step } from '@/lib/recipe/types';
-import type { Interval } from '@/lib/time';
 import { Callout } from '@/ui/Callout';
 import { Section } from '@/ui/layout';
 
 import { ClockChange } from './ClockChange';
-import { Timeline, type TimelineStep } from '../timeline/Timeline';
+import { DayStrips } from './DayStrips';
+import { FitOffer, type FitOfferProps } from './FitOffer';
+import { changeWords, clashWords } from './fitWords';
+import { StartPassed } from './StartPassed';
+import { Timeline } from '../timeline/Timeline';
 
-export function Preview({ steps, span }: { steps: Step[]; span: Interval }): ReactNode {
-  const format = useFormat();
-  const nights = busyIntervals([DEFAULT_SLEEP], span, format.timeZone);
-  const planned = layOut(steps, span.start).map((step): TimelineStep => ({
-    ...step,
-    flag: clashes(step, nights) ? { icon: 'moon', label: t('schedule.night.flag') } : undefined,
-  }));
-  const atNight = planned.filter((step) => step.flag);
-  const [first] = atNight;
+export interface PreviewProps extends Omit<FitOfferProps, 'warning' | 'inTheWay'> {
+  /** Stands between the warnings and the plan. */
+  children: ReactNode;
+}
+
+export function Preview({ children, ...props }: PreviewProps): ReactNode {
+  const { plan, commitments } = props;
+  const { span, changes } = plan;
+  const steps = withClashes(layOut(plan.steps, span.start), commitments);
+  const warning = clashWords(steps, useFormat());
 
   return (
     <>
-      {first && (
+      {plan.isPast && <StartPassed plan={plan} />}
+      {changes && (
         <Callout
-          icon="moon"
-          title={t('schedule.night.title', { count: atNight.length })}
-          body={t('schedule.night.first', {
-            step: first.title,
-            time: format.dayAndClock(first.start),
-          })}
+          icon="check"
+          wash="mint"
+          title={t('fit.applied')}
+          body={changeWords(changes).join('\n') || t('fit.onlyMoved')}
+          actions={[{ label: t('fit.undo'), onPress: plan.undoFit }]}
+        />
+      )}
+      {warning && (
+        <FitOffer
+          {...props}
+          warning={warning}
+          inTheWay={steps.find((step) => step.clash)?.title ?? ''}
         />
       )}
       <ClockChange span={span} />
+      {children}
       <Section title={t('schedule.plan')}>
-        <Timeline steps={planned} readyAt={span.end} />
+        <DayStrips steps={steps} span={span} commitments={commitments} />
+        <Timeline steps={steps} readyAt={span.end} />
       </Section>
     </>
   );

@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useApp } from '@/hooks/useApp';
+import { useCommitments } from '@/hooks/useCommitments';
 import { t } from '@/i18n';
 import type { BakeOrder } from '@/lib/bake/create';
+import type { Bake } from '@/lib/bake/types';
+import { atTemperature } from '@/lib/planning/doughTemperature';
+import { loosened } from '@/lib/planning/leeway';
 import { type Anchor, hasStartPassed, PLAN_MODES } from '@/lib/planning/plan';
+import { proposeAnchor } from '@/lib/planning/propose';
 import type { RecipeContent } from '@/lib/recipe/types';
 import { Button } from '@/ui/Button';
 import { Callout } from '@/ui/Callout';
@@ -13,8 +18,8 @@ import { haptics } from '@/ui/haptics';
 import { Scroll } from '@/ui/Scroll';
 
 import { DayChoice } from './DayChoice';
+import { DoughTemperature, type TypedTemperature } from './DoughTemperature';
 import { Preview } from './Preview';
-import { StartPassed } from './StartPassed';
 import { TimeBlock } from './TimeBlock';
 import { usePlan } from './usePlan';
 import { Screen } from '../frame/Screen';
@@ -22,30 +27,47 @@ import { Screen } from '../frame/Screen';
 export interface SchedulerProps {
   recipeId: string;
   recipe: RecipeContent;
-  /** The time to open on. Without it one is proposed, after `lastPlan` if there is one. */
-  initial?: Anchor;
+  /** A scheduled bake whose time is being changed. Without one, a time is proposed. */
+  replanning?: Bake;
   lastPlan?: Anchor | null;
+  doughTempC?: number | null;
+  /** Says where the plan comes from, if not straight from the recipe. */
+  origin?: string;
+  /** Stores the leeway that the baker gives here. False if that failed. */
+  onLoosen?: () => Promise<boolean>;
   /** Stores the plan. Gives the bake's id, or null if that failed. */
   onConfirm: (order: BakeOrder) => Promise<string | null>;
 }
 
-export function Scheduler({
-  recipeId,
-  recipe,
-  initial,
-  lastPlan = null,
-  onConfirm,
-}: SchedulerProps): ReactNode {
+export function Scheduler(props: SchedulerProps): ReactNode {
+  const { recipeId, replanning, lastPlan = null, origin } = props;
   const { ticker, notices } = useApp();
-  const plan = usePlan(recipe.steps, lastPlan, initial);
+  const commitments = useCommitments(replanning?.id);
+  const [recipe, setRecipe] = useState(props.recipe);
+  const [temperature, setTemperature] = useState<TypedTemperature>(props.doughTempC ?? null);
+  const doughTempC = temperature === 'unreadable' ? null : temperature;
+  const today = useMemo(
+    () => (doughTempC === null ? recipe : atTemperature(recipe, doughTempC)),
+    [recipe, doughTempC],
+  );
+  const plan = usePlan(
+    today.steps,
+    (now) =>
+      replanning ?? proposeAnchor({ ...commitments, steps: today.steps, last: lastPlan, now }),
+  );
   const hasSteps = recipe.steps.length > 0;
+
+  async function loosen(): Promise<void> {
+    if ((await props.onLoosen?.()) ?? true) setRecipe(loosened(recipe));
+  }
 
   async function confirm(): Promise<void> {
     const now = ticker.tick();
     const anchor = plan.anchorAt(now);
-    if (hasStartPassed(recipe.steps, anchor, now)) return haptics.refuse();
+    if (hasStartPassed(plan.steps, anchor, now)) return haptics.refuse();
 
-    const bakeId = await onConfirm({ ...anchor, recipeId, recipeSnapshot: recipe });
+    const recipeSnapshot = { ...today, steps: plan.steps };
+    const bakeId = await props.onConfirm({ ...anchor, recipeId, recipeSnapshot, doughTempC });
     if (!bakeId) return;
     haptics.success();
     router.dismissTo(`/bake/${bakeId}`);
@@ -60,13 +82,14 @@ export function Scheduler({
       footer={
         <Button
           label={t('schedule.confirm')}
-          disabled={plan.isPast || !hasSteps}
+          disabled={plan.isPast || !hasSteps || temperature === 'unreadable'}
           onPress={confirm}
         />
       }
     >
       <Scroll>
         {!hasSteps && <Callout icon="alert" wash="crust" title={t('recipe.needsStep')} />}
+        {origin !== undefined && <Callout icon="repeat" wash="mint" title={origin} />}
         <Choice
           label={t('schedule.modeLabel')}
           options={PLAN_MODES}
@@ -75,13 +98,10 @@ export function Scheduler({
           onChange={plan.setMode}
         />
         <TimeBlock plan={plan} />
-        <DayChoice
-          earliest={plan.earliest}
-          value={plan.anchor.anchorTime}
-          onChange={plan.setTime}
-        />
-        {plan.isPast && <StartPassed plan={plan} />}
-        <Preview steps={recipe.steps} span={plan.span} />
+        <DayChoice plan={plan} />
+        <Preview plan={plan} written={today.steps} commitments={commitments} onLoosen={loosen}>
+          <DoughTemperature recipe={recipe} value={temperature} onChange={setTemperature} />
+        </Preview>
       </Scroll>
     </Screen>
   );

@@ -24,6 +24,7 @@ export function TimeBlock({ plan }: { plan: Plan }): ReactNode {
     title,
     mode: 'datetime',
     value: anchorTime,
+    timeZone: format.timeZone,
     onPick: plan.setTime,
   });
 

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { useFormat } from '@/hooks/useFormat';
-import { useSettings } from '@/hooks/useSettings';
 import { useTime } from '@/hooks/useTime';
+import { sum } from '@/lib/numbers';
+import type { Fit } from '@/lib/planning/fit';
 import {
   type Anchor,
   earliestAnchorTime,
@@ -10,7 +10,7 @@ import {
   type PlanMode,
   planSpan,
 } from '@/lib/planning/plan';
-import { proposeAnchor } from '@/lib/planning/propose';
+import { type LengthChange, lengthChanges } from '@/lib/planning/refit';
 import type { Step } from '@/lib/recipe/types';
 import { floorTo, type Interval, MINUTE } from '@/lib/time';
 
@@ -20,8 +20,18 @@ interface Choice {
   anchorTime: number | null;
 }
 
+interface AppliedFit extends Fit {
+  /** It lapses if these change, as they do with the dough temperature. */
+  written: Step[];
+  choiceBefore: Choice;
+}
+
 export interface Plan {
   anchor: Anchor;
+  /** With the lengths of the fit, if one is applied. */
+  steps: Step[];
+  /** What the applied fit changed. Null with none applied. */
+  changes: LengthChange[] | null;
   span: Interval;
   isPast: boolean;
   /** The soonest time that could be chosen. */
@@ -30,40 +40,70 @@ export interface Plan {
   anchorAt(now: number): Anchor;
   setMode(mode: PlanMode): void;
   setTime(time: number | null): void;
+  applyFit(fit: Fit): void;
+  undoFit(): void;
 }
 
-export function usePlan(steps: Step[], last: Anchor | null, initial?: Anchor): Plan {
-  const settings = useSettings();
-  const { timeZone } = useFormat();
+export function anchorTimeOf({ startTime, durationsMin }: Fit, mode: PlanMode): number {
+  return mode === 'startAt' ? startTime : startTime + sum(durationsMin) * MINUTE;
+}
+
+export function usePlan(written: Step[], open: (now: number) => Anchor): Plan {
   const minute = useTime((now) => floorTo(now, MINUTE));
   const [choice, setChoice] = useState((): Choice => {
-    const { mode, anchorTime } =
-      initial ?? proposeAnchor({ ...settings, steps, last, now: minute, timeZone });
+    const { mode, anchorTime } = open(minute);
     return {
       mode,
-      anchorTime: anchorTime === earliestAnchorTime(steps, mode, minute) ? null : anchorTime,
+      anchorTime: anchorTime === earliestAnchorTime(written, mode, minute) ? null : anchorTime,
     };
   });
+  const [lastFit, setFit] = useState<AppliedFit | null>(null);
+  const fit = lastFit?.written === written ? lastFit : null;
+  const steps = useMemo(
+    () =>
+      written.map((step, index) => ({
+        ...step,
+        durationMin: fit?.durationsMin[index] ?? step.durationMin,
+      })),
+    [written, fit],
+  );
 
-  function anchorAt(now: number): Anchor {
-    const { mode, anchorTime } = choice;
-    return { mode, anchorTime: anchorTime ?? earliestAnchorTime(steps, mode, now) };
-  }
-
+  const { mode } = choice;
+  const anchorAt = (now: number): Anchor => ({
+    mode,
+    anchorTime: choice.anchorTime ?? earliestAnchorTime(steps, mode, now),
+  });
   const anchor = anchorAt(minute);
   const span = planSpan(steps, anchor);
+
   return {
     anchor,
+    steps,
+    changes: fit && lengthChanges(written, fit.durationsMin),
     span,
     isPast: hasStartPassed(steps, anchor, minute),
-    earliest: earliestAnchorTime(steps, choice.mode, minute),
+    earliest: earliestAnchorTime(written, mode, minute),
     anchorAt,
     // The plan stays where it is; only the end that the baker holds changes.
-    setMode: (mode) =>
+    setMode: (held) =>
+      setChoice({
+        mode: held,
+        anchorTime: choice.anchorTime && (held === 'startAt' ? span.start : span.end),
+      }),
+    setTime(anchorTime) {
+      setChoice({ mode, anchorTime });
+      setFit(null);
+    },
+    applyFit(chosen) {
       setChoice({
         mode,
-        anchorTime: choice.anchorTime && (mode === 'startAt' ? span.start : span.end),
-      }),
-    setTime: (anchorTime) => setChoice({ mode: choice.mode, anchorTime }),
+        anchorTime: chosen.startTime === minute ? null : anchorTimeOf(chosen, mode),
+      });
+      setFit({ ...chosen, written, choiceBefore: choice });
+    },
+    undoFit() {
+      setChoice(fit?.choiceBefore ?? choice);
+      setFit(null);
+    },
   };
 }

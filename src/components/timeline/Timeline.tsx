@@ -6,21 +6,24 @@ import { t } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import type { StepState } from '@/lib/bake/types';
 import { writeDuration } from '@/lib/input/write';
+import type { Clash } from '@/lib/planning/clashes';
 import type { Step } from '@/lib/recipe/types';
 import { type Interval, MINUTE, splitByDay } from '@/lib/time';
 import { space } from '@/theme';
 import { Card } from '@/ui/Card';
-import { Pill, type PillProps } from '@/ui/Pill';
+import { Pill } from '@/ui/Pill';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/usePalette';
 
 import { LengthPill } from './LengthPill';
 import { RailRow } from './RailRow';
-import { STEP_LOOK } from '../recipe/looks';
+import { CLASH_ICON, STEP_LOOK } from '../recipe/looks';
 
 export interface TimelineStep extends Interval, Pick<Step, 'title' | 'type' | 'note'> {
   state?: StepState;
-  flag?: PillProps;
+  clash?: Clash;
+  /** Shown with the step's details. */
+  action?: ReactNode;
 }
 
 export interface TimelineProps {
@@ -64,7 +67,8 @@ export function Timeline({ steps, readyAt }: TimelineProps): ReactNode {
 }
 
 function StepStop({ step, format }: { step: TimelineStep; format: Format }): ReactNode {
-  const { title, type, state = 'pending', flag } = step;
+  const { title, type, state = 'pending', clash } = step;
+  const flag = clash && { icon: CLASH_ICON[clash.kind], label: t(`fit.flag.${clash.kind}`) };
   const time = format.clock(step.start);
   const minutes = (step.end - step.start) / MINUTE;
   const { color } = STEP_LOOK[type];
@@ -101,6 +105,7 @@ function StepDetails({ step, format }: { step: TimelineStep; format: Format }): 
         })}
       </Text>
       {step.note !== '' && <Text variant="small">{step.note}</Text>}
+      {step.action}
     </>
   );
 }

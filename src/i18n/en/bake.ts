@@ -5,6 +5,8 @@ export const bakes = {
     scheduled: '{{number}} scheduled',
     finished: '{{number}} to log',
   },
+  view: { bakes: 'Bakes', agenda: 'Agenda' },
+  noChores: 'No hands-on steps are coming up.',
   readyToLog: 'Ready to log',
   finishedAt: 'Finished {{time}}',
   log: 'Log it',
@@ -39,6 +41,12 @@ export const bake = {
   startNow: 'Start now',
   changeTime: 'Change time',
   tooLate: 'The bake had just moved on, so nothing was changed.',
+  length: {
+    open: 'Change length',
+    label: 'Length in all',
+    ends: '{{length}}, ending {{time}}',
+    spent: 'It has already run {{length}}. To end it now, use Step done.',
+  },
   notReady: {
     open: 'Not ready yet',
     title: 'Which step needs longer?',

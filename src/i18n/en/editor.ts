@@ -36,10 +36,15 @@ export const editor = {
   badge: '{{line}}: {{badge}}',
   options: '{{line}} options',
   understood: 'Read as {{amount}}',
+  place: 'Where it rests',
+  writtenFor: {
+    label: 'Times are written for',
+    hint: 'At another dough temperature, rests marked as a counter rise are adjusted.',
+  },
   leeway: {
     label: 'Leeway',
     example: 'A range, such as 4–6 h',
-    hint: 'How short and how long this rest may run.',
+    hint: 'How short and long it may run to fit around your day.',
   },
   folds: {
     title: 'Add folds',

@@ -4,6 +4,7 @@ export * from './bake';
 export * from './calculator';
 export * from './common';
 export * from './editor';
+export * from './fit';
 export * from './log';
 export * from './notices';
 export * from './plus';

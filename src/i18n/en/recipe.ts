@@ -43,6 +43,8 @@ export const recipe = {
   addSteps: 'Add steps',
   kind: { flour: 'Flour', water: 'Water', starter: 'Starter', salt: 'Salt', other: 'Other' },
   type: { active: 'Hands-on', rest: 'Rest' },
+  place: { counter: 'Counter rise', fridge: 'Fridge', neither: 'Neither' },
+  stepsAt: 'Steps, timed for {{temperature}}',
   timing: { takes: 'Takes', fromStart: 'From start', toEnd: 'To the end' },
   enriched: {
     title: 'Hydration counts only water and starter',

@@ -1,7 +1,6 @@
 export const schedule = {
   batch: 'Schedule {{loaves}}',
-  now: 'Now',
-  soonest: 'Soonest',
+  soonest: { startAt: 'Now', readyBy: 'Soonest' },
   modeLabel: 'Plan from',
   mode: { startAt: 'Start at', readyBy: 'Ready by' },
   changeTime: '{{mode}} {{time}}. Change',
@@ -19,12 +18,6 @@ export const schedule = {
     body: 'This plan would have had to start {{time}}.',
     startAt: 'Start now instead',
     readyBy: 'Ready by {{time}} instead',
-  },
-  night: {
-    flag: 'At night',
-    title_one: '{{count}} step falls at night',
-    title_other: '{{count}} steps fall at night',
-    first: 'You’d be up for {{step}}, {{time}}.',
   },
   clocks: {
     forward: 'Clocks go forward {{length}} during this bake',

@@ -1,5 +1,21 @@
 export const settings = {
   status: { on: 'Reminders on', off: 'Reminders off', trouble: 'Reminders need a look' },
+  busy: {
+    title: 'Busy hours',
+    summary_zero: 'Asleep {{from}} to {{to}}',
+    summary_one: 'Asleep {{from}} to {{to}}, and {{count}} away time',
+    summary_other: 'Asleep {{from}} to {{to}}, and {{count}} away times',
+    intro:
+      'Loafclock warns of steps that fall in these hours, and offers to fit the bake around them.',
+    sleep: 'Sleep',
+    away: 'Away time {{number}}',
+    from: 'From {{time}}',
+    to: 'To {{time}}',
+    overnight: 'It starts on these days, and ends on the next.',
+    add: 'Add an away time',
+    remove: 'Remove',
+    noLength: 'It can’t start and end at the same time.',
+  },
   reminders: 'Reminders',
   stepStart: { label: 'Step start', hint: 'As each step begins, and when the bread is ready' },
   warning: { label: '5-minute warning', hint: 'Before steps of 5 minutes or more' },

@@ -1,0 +1,1 @@
+export { BusyHours as default } from '@/components/settings/BusyHours';
