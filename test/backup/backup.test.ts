@@ -98,7 +98,7 @@ it('changes nothing the second time', async () => {
 
 it('brings back a deleted bake without undoing a later edit', async () => {
   const { recipes, log } = old.app;
-  await recipes.save(loaf({ name: 'Renamed' }), await phone.recipe(recipeId));
+  await recipes.save(loaf({ name: 'Renamed' }), await old.recipe(recipeId));
   await log.remove(bakeId);
 
   await old.restoreBackup(backup);

@@ -8,7 +8,7 @@ beforeEach(() => {
   taps = jest.spyOn(fireEvent, 'press').mockClear();
 });
 
-it('gets from a fresh install to a running bake in four taps, with no typing', async () => {
+it('gets from a fresh install to a scheduled bake in four taps, with no typing', async () => {
   await openApp();
 
   await tap('Choose a built-in recipe');
@@ -16,7 +16,7 @@ it('gets from a fresh install to a running bake in four taps, with no typing', a
   await tap('Schedule bake');
   await tap('Confirm');
 
-  expect(heading('Mix')).toBeVisible();
+  expect(heading('Starts in')).toBeVisible();
   expect(taps).toHaveBeenCalledTimes(4);
 });
 

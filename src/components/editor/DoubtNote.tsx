@@ -6,15 +6,24 @@ import { Callout } from '@/ui/Callout';
 
 import { useEditor } from './useEditor';
 
+export interface DoubtNoteProps {
+  lineKey: string;
+  doubt: Doubt;
+  /** The row's weight or length, as typed. */
+  amount: string;
+}
+
 /** The pasted line behind a row, for the baker to settle. */
-export function DoubtNote({ lineKey, doubt }: { lineKey: string; doubt: Doubt }): ReactNode {
+export function DoubtNote({ lineKey, doubt, amount }: DoubtNoteProps): ReactNode {
   const editor = useEditor();
+  const accept = { label: t('editor.paste.accept'), onPress: () => editor.settleDoubt(lineKey) };
+  const drop = { label: t('editor.paste.drop'), onPress: () => editor.remove(lineKey) };
   return (
     <Callout
       icon="help"
       title={t(`doubts.${doubt.reason}`)}
       body={`“${doubt.line}”`}
-      actions={[{ label: t('editor.paste.accept'), onPress: () => editor.settleDoubt(lineKey) }]}
+      actions={[amount.trim() === '' ? drop : accept]}
     />
   );
 }

@@ -7,6 +7,7 @@ import { INGREDIENT_KINDS, type IngredientKind } from '@/lib/recipe/types';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 
+import { DoubtNote } from './DoubtNote';
 import { LineCells } from './LineCells';
 import { type Badge, LineFrame } from './LineFrame';
 import { understoodAs } from './understoodAs';
@@ -32,7 +33,7 @@ export const IngredientRow = memo(function IngredientRow(props: IngredientRowPro
     <LineFrame
       lineKey={line.key}
       name={name}
-      doubt={line.doubt}
+      doubt={line.doubt && <DoubtNote lineKey={line.key} doubt={line.doubt} amount={line.weight} />}
       badge={badgeOf(kindOf(line))}
       onBadgePress={() => editor.showOptions(line.key)}
       errors={[errorOf('name'), errorOf('weight'), errorOf('kind')]}

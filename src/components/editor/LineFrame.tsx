@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
-import type { Doubt } from '@/lib/text/doubt';
 import { corner, size, space } from '@/theme';
 import { FieldNote } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
@@ -13,7 +12,6 @@ import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { usePalette } from '@/ui/usePalette';
 
-import { DoubtNote } from './DoubtNote';
 import { useEditor, useEditorState } from './useEditor';
 
 /** The height of a closed row with the space under it. */
@@ -34,7 +32,7 @@ export interface LineFrameProps {
   onHold?: () => void;
   errors: (string | undefined)[];
   hint?: string;
-  doubt?: Doubt;
+  doubt?: ReactNode;
   options: ReactNode;
   /** Keeps the options showing, because one of them has an error. */
   needsOptions?: boolean;
@@ -84,11 +82,7 @@ export function LineFrame(props: LineFrameProps): ReactNode {
           <FieldNote error={error} hint={hint} />
         </View>
       )}
-      {props.doubt && (
-        <View style={styles.doubt}>
-          <DoubtNote lineKey={lineKey} doubt={props.doubt} />
-        </View>
-      )}
+      {props.doubt && <View style={styles.doubt}>{props.doubt}</View>}
       {isOpen && <Column style={styles.options}>{options}</Column>}
     </View>
   );

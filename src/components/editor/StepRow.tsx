@@ -5,6 +5,7 @@ import { retypedLength, type StepLine, typeOf, withTidyDuration } from '@/lib/dr
 import { readStep } from '@/lib/draft/read';
 import { haptics } from '@/ui/haptics';
 
+import { DoubtNote } from './DoubtNote';
 import { LineCells } from './LineCells';
 import { LineFrame } from './LineFrame';
 import { StepOptions } from './StepOptions';
@@ -55,7 +56,7 @@ function StepFields({ line, index, drag }: StepFieldsProps): ReactNode {
       }}
       onBadgePress={switchType}
       onHold={drag}
-      doubt={line.doubt}
+      doubt={line.doubt && <DoubtNote lineKey={line.key} doubt={line.doubt} amount={duration} />}
       errors={[errorOf('title'), errorOf('duration')]}
       hint={hintOf(line)}
       options={<StepOptions line={line} index={index} errors={errors} />}

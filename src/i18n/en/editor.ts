@@ -71,6 +71,7 @@ export const editor = {
     doubts_other: '{{count}} lines need a look',
     settled: 'Look it over, then save',
     accept: 'Looks right',
+    drop: 'Leave it out',
   },
   fault: {
     details: 'Not saved yet. {{problem}}',

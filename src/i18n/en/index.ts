@@ -3,6 +3,7 @@ export * from './backup';
 export * from './bake';
 export * from './calculator';
 export * from './common';
+export * from './doubts';
 export * from './editor';
 export * from './fit';
 export * from './log';
