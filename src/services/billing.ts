@@ -18,7 +18,7 @@ export interface Product {
 /** Why the store gave no result. A pending purchase waits for payment or a parent's approval. */
 export class BillingError extends Error {
   constructor(
-    readonly reason: 'unreachable' | 'refused' | 'cancelled' | 'pending',
+    readonly reason: 'unreachable' | 'refused' | 'cancelled' | 'pending' | 'suspended',
     detail: string = reason,
   ) {
     super(detail);

@@ -45,7 +45,9 @@ export function createSubscription({
   let lastNumber = 0;
   let lastRecorded = 0;
 
-  async function record(entitlement: Entitlement, number = ++lastNumber): Promise<boolean> {
+  const recordNow = (answer: Entitlement): Promise<boolean> => record(answer, ++lastNumber);
+
+  async function record(entitlement: Entitlement, number: number): Promise<boolean> {
     if (number < lastRecorded) return entitlement.active;
     lastRecorded = number;
     const cached = { ...entitlement, checkedAt: clock.now() };
@@ -57,15 +59,15 @@ export function createSubscription({
 
   async function refresh(): Promise<void> {
     const number = ++lastNumber;
-    // With no answer the cache stands, and there is nothing to tell the baker.
-    const answer = await inTime(billing.getEntitlement()).catch(() => null);
+    // No screen waits for this. The cache stands until an answer comes, however late that is.
+    const answer = await billing.getEntitlement().catch(() => null);
     if (answer) await record(answer, number);
   }
 
-  function explain(error: unknown): BillingError['reason'] {
+  function handleFailure(error: unknown): BillingError['reason'] {
     const reason = error instanceof BillingError ? error.reason : 'unreachable';
     if (reason === 'pending') store.setState({ isPending: true });
-    if (reason === 'unreachable' || reason === 'refused') messages.show(t(`plus.${reason}`));
+    else if (reason !== 'cancelled') messages.show(t(`plus.${reason}`));
     return reason;
   }
 
@@ -78,27 +80,35 @@ export function createSubscription({
       store.setState(({ cached }) => ({ cached: cached ?? stored }));
     },
     refresh,
-    plans: () => ({ queryKey: ['plans'], queryFn: () => inTime(billing.getProducts()) }),
+    plans: () => ({
+      queryKey: ['plans'],
+      queryFn() {
+        // A subscriber who is back online shouldn't be asked to subscribe.
+        void refresh();
+        return inTime(billing.getProducts());
+      },
+    }),
     // These two show the store's own sheets, which may take as long as the baker likes.
     async purchase(productId) {
       try {
-        if (!(await record(await billing.purchase(productId)))) throw new BillingError('pending');
+        if (!(await recordNow(await billing.purchase(productId))))
+          throw new BillingError('pending');
         messages.show(t('plus.purchased'));
         return 'purchased';
       } catch (error) {
-        return explain(error);
+        return handleFailure(error);
       }
     },
     async restore() {
       try {
-        messages.show(
-          t((await record(await billing.restore())) ? 'plus.restored' : 'plus.nothingToRestore'),
-        );
+        const isActive = await recordNow(await billing.restore());
+        store.setState({ isPending: false });
+        messages.show(t(isActive ? 'plus.restored' : 'plus.nothingToRestore'));
       } catch (error) {
-        explain(error);
+        handleFailure(error);
       }
     },
-    manage: async () => void (await billing.manage().catch(explain)),
+    manage: async () => void (await billing.manage().catch(handleFailure)),
   };
 }
 

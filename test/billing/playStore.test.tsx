@@ -255,7 +255,7 @@ describe('a purchase', () => {
 
   it.each([
     ['pending', pending, 'pending'],
-    ['on hold', onHold, 'refused'],
+    ['on hold', onHold, 'suspended'],
   ])('sells no second plan while the first is %s', async (_, first, reason) => {
     holds(first);
 

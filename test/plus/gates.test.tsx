@@ -70,6 +70,19 @@ it('does not count a bake that waits to be logged', async () => {
   expect(button('Confirm')).toBeVisible();
 });
 
+it('lets a loaf go back in the oven beside another bake', async () => {
+  const [id] = await addRecipes(1);
+  const bakeId = await phone.addBake(id);
+  await phone.pass(601);
+  await phone.addBake(id);
+  await openApp(`/bake/${bakeId}/finish`);
+
+  await tap('Not ready yet');
+  await tap(/^3\. Bake/);
+
+  expect(button('Step done')).toBeVisible();
+});
+
 it('stops baking again beside a running bake', async () => {
   const [id] = await addRecipes(1);
   const bakeId = await phone.addLoggedBake(id);

@@ -102,7 +102,8 @@ it('says that a purchase is pending, and unlocks when it clears', async () => {
 });
 
 it('restores a subscription from the store account', async () => {
-  await hitTheGate({
+  await hitTheGate();
+  Object.assign(phone.billing, {
     entitlement: {
       active: true,
       productId: 'loafclock_plus_annual',

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Platform } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useApp } from '@/hooks/useApp';
@@ -18,10 +17,9 @@ import { Text } from '@/ui/Text';
 
 import { Benefits } from './Benefits';
 import { PlanChoice, trialLength } from './PlanChoice';
+import { STORE_NAME } from './storeName';
 import { Unsettled } from './Unsettled';
 import { Screen, useLeave } from '../frame/Screen';
-
-export const STORE_NAME = t(Platform.OS === 'android' ? 'plus.store.android' : 'plus.store.ios');
 
 export function Paywall({ gate }: { gate?: Gate }): ReactNode {
   const { subscription } = useApp();

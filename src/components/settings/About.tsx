@@ -11,7 +11,7 @@ import { Scroll } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
 
 import { Screen } from '../frame/Screen';
-import { STORE_NAME } from '../plus/Paywall';
+import { STORE_NAME } from '../plus/storeName';
 
 export function AboutRows(): ReactNode {
   return (

@@ -23,7 +23,8 @@ function useStatus(): string {
   const format = useFormat();
   // Offline, a date that has passed says nothing: the store may have renewed since.
   const isDateAhead = useTime((now) => (cached?.expiresAt ?? 0) > now);
-  if (!useHasPlus()) return t('plus.status.free', FREE);
+  if (!useHasPlus())
+    return t(cached?.active ? 'plus.status.unconfirmed' : 'plus.status.free', FREE);
   if (!cached?.expiresAt || !isDateAhead) return t('plus.status.active');
   return t(cached.isTrial ? 'plus.status.trialUntil' : 'plus.status.activeUntil', {
     date: format.date(cached.expiresAt),

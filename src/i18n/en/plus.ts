@@ -42,6 +42,8 @@ export const plus = {
   slow: 'The store is taking too long to answer.',
   unreachable: 'The store can’t be reached. Check your connection.',
   refused: 'The store declined, so nothing has changed.',
+  suspended:
+    'Your subscription is paused or on hold. Open Manage subscription in Settings to resume it.',
   pending: {
     title: 'Your purchase is waiting for approval',
     body: 'Plus unlocks by itself as soon as the store clears it.',
@@ -52,6 +54,7 @@ export const plus = {
   },
   status: {
     free: 'Not subscribed: {{recipes}} recipes, {{activeBakes}} bake at a time',
+    unconfirmed: 'Waiting for the store',
     active: 'Active',
     activeUntil: 'Active, paid until {{date}}',
     trialUntil: 'Free trial until {{date}}',

@@ -33,7 +33,9 @@ export function createStoreBilling(): BillingService {
 
   async function restore(): Promise<Entitlement> {
     await store.sync?.();
-    return getEntitlement();
+    const entitlement = await getEntitlement();
+    if (!entitlement.active) store.throwIfWaiting?.();
+    return entitlement;
   }
 
   return {

@@ -24,7 +24,7 @@ function entitlementOf(purchases: PlayPurchase[]): Entitlement {
 function throwIfWaiting(purchases: PlayPurchase[]): void {
   if (purchases.some(({ isPending }) => isPending)) throw new BillingError('pending');
   if (purchases.some(({ isSuspended }) => isSuspended)) {
-    throw new BillingError('refused', 'Your subscription is paused or on hold in Google Play.');
+    throw new BillingError('suspended');
   }
 }
 
@@ -55,6 +55,7 @@ export function createPlayStore(): Store {
     products: async () => (await sales()).map(({ product }) => product),
     entitlement: async () => receive(await client.purchases()),
     onChange: client.onPurchase,
+    throwIfWaiting: () => throwIfWaiting(held),
 
     async buy(productId) {
       throwIfWaiting(held);

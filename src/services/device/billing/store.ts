@@ -12,6 +12,8 @@ export interface Store {
   /** Brings the phone's records up to date, in a store that can be asked to. */
   sync?(): Promise<void>;
   onChange(listener: () => void): void;
+  /** Throws if the latest answer had a purchase that is pending or on hold. */
+  throwIfWaiting?(): void;
   manageUrl(): string;
 }
 
