@@ -13,6 +13,8 @@ import { usePalette } from './usePalette';
 
 export interface CalloutAction {
   label: string;
+  /** What comes of it, in small print under the button. */
+  detail?: string;
   onPress: () => unknown;
 }
 
@@ -39,8 +41,11 @@ export function Callout({ icon, title, body, wash = 'honey', actions }: CalloutP
           {body !== undefined && <Text variant="small">{body}</Text>}
         </Column>
       </Row>
-      {actions?.map((action) => (
-        <Button key={action.label} look="plain" height="target" {...action} />
+      {actions?.map(({ detail, ...action }) => (
+        <Column key={action.label} gap="sm">
+          <Button look="plain" height="target" {...action} />
+          {Boolean(detail) && <Text variant="caption">{detail}</Text>}
+        </Column>
       ))}
     </Column>
   );

@@ -41,6 +41,17 @@ describe('at planning', () => {
     expect(timeline()).toEqual(['22:25 Shape', '22:55 Cold proof', '13:30 Bake', '14:30 Ready']);
   });
 
+  it('starts from the written lengths again when a fitted bake is moved', async () => {
+    await plan(overnight, 'Ready by', at('14:30', 1));
+    await tap('Make it fit');
+    await tap('Confirm');
+
+    await tap('Change time');
+    await pickTime(at('22:00', 1));
+
+    expect(button('09:00 Cold proof, Rest, 12 h')).toBeVisible();
+  });
+
   it('undoes a fit in one tap', async () => {
     await plan(overnight, 'Ready by', at('14:30', 1));
     await tap('Make it fit');
@@ -116,6 +127,17 @@ describe('mid-bake', () => {
     await wait(11.5 * 60);
 
     expect(screen.getByText(/Cold proof 18 h 30 instead of 12 h/)).toBeVisible();
+  });
+
+  it('does not take back the time that the baker has just given a rest', async () => {
+    const bulk = rest('Bulk', 600, { shortestMin: 480, longestMin: 720 });
+    await openRunningBake({
+      steps: [bulk, rest('Proof', 180, { shortestMin: 120, longestMin: 180 }), handsOn('Bake', 60)],
+    });
+
+    await tap('+15 min');
+
+    expect(screen.getByText(/Proof 2 h 45 instead of 3 h/)).toBeVisible();
   });
 
   it('sets the running rest to any length', async () => {
@@ -242,8 +264,8 @@ it('lists the hands-on steps of all bakes in one agenda, by day', async () => {
 
   expect(
     screen
-      .getAllByText(/^(Mix|Shape|Bake|Miche|Rye)$/)
-      .map((text) => text.props.children)
+      .getAllByText(/^(Mix|Shape|Bake)$|, from/)
+      .map((text) => text.props.children.split(',')[0])
       .join(' '),
   ).toBe('Mix Miche Shape Rye Bake Miche Bake Rye');
   expect(heading('Tomorrow · Tue 2 Feb')).toBeVisible();

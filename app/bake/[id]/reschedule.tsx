@@ -6,7 +6,7 @@ import { Scheduler } from '@/components/schedule/Scheduler';
 import { useBakeRule } from '@/hooks/useBakeRule';
 import { useOpenBake } from '@/hooks/useOpenBakes';
 import { type BakeOrder, replan } from '@/lib/bake/create';
-import { asBaked } from '@/lib/log/asBaked';
+import { withoutFit } from '@/lib/planning/refit';
 
 export default function RescheduleRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -26,7 +26,7 @@ export default function RescheduleRoute(): ReactNode {
   return (
     <Scheduler
       recipeId={bake.recipeId}
-      recipe={asBaked(bake)}
+      recipe={withoutFit(bake)}
       replanning={bake}
       doughTempC={bake.doughTempC}
       onConfirm={confirm}

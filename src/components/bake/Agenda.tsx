@@ -69,7 +69,7 @@ function ChoreRow({
       <Column gap="none" align="flex-start" style={styles.titles}>
         <Text variant="smallStrong">{step.title}</Text>
         <Text variant="caption" color="muted">
-          {bake.recipeSnapshot.name}
+          {t('bakes.begun', { name: bake.recipeSnapshot.name, time: format.clock(bake.startTime) })}
         </Text>
         {isOverlapping && <Pill icon="overlap" wash="honey" label={t('fit.flag.overlap')} />}
       </Column>

@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { currentStep } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
+import { Callout } from '@/ui/Callout';
 import { Choice } from '@/ui/Choice';
 import { Section } from '@/ui/layout';
 import { Scroll } from '@/ui/Scroll';
@@ -42,6 +43,9 @@ export function LiveBake({ bake }: { bake: Bake }): ReactNode {
         <NowBlock bake={bake} />
         <Progress bake={bake} />
         <NoticeTrouble />
+        {warning && bake.state === 'scheduled' && (
+          <Callout {...warning} body={`${warning.body} ${t('fit.moveIt')}`} />
+        )}
         {warning && bake.state === 'running' && <Refit bake={bake} warning={warning} />}
         <Choice
           label={t('bake.show')}

@@ -53,7 +53,7 @@ export function DayStrips({
     layerStyles[layer],
     { backgroundColor: palette[LAYER_COLOR[layer]] },
   ];
-  const label = { variant: 'tiny', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
+  const label = { variant: 'tiny', color: 'muted' } as const;
 
   return (
     <Card gap="xs" accessible role="img" aria-label={t('fit.picture.label')} style={styles.card}>

@@ -5,9 +5,9 @@ import { useTime } from '@/hooks/useTime';
 import { t } from '@/i18n';
 import { writeLeeway } from '@/lib/input/write';
 import type { Commitments } from '@/lib/planning/clashes';
-import { type Fit, fitAroundBusyHours, type Fits } from '@/lib/planning/fit';
+import type { Fit } from '@/lib/planning/fit';
 import { restToLoosen, withUsualLeeway } from '@/lib/planning/leeway';
-import type { Anchor } from '@/lib/planning/plan';
+import { offerFits } from '@/lib/planning/offer';
 import { lengthChanges } from '@/lib/planning/refit';
 import type { Step } from '@/lib/recipe/types';
 import { floorTo, MINUTE } from '@/lib/time';
@@ -36,25 +36,33 @@ export function FitOffer({
   onLoosen,
 }: FitOfferProps): ReactNode {
   const format = useFormat();
-  const { mode } = plan.anchor;
-  const { onTime, earlier, later, isPartial } = useFits(written, plan.anchor, commitments);
+  const { mode, anchorTime } = plan.anchor;
+  const minute = useTime((now) => floorTo(now, MINUTE));
+  const { onTime, earlier, later, clearsAll } = useMemo(
+    () => offerFits(written, { mode, anchorTime }, minute, commitments),
+    [written, mode, anchorTime, minute, commitments],
+  );
   const lines = [warning.body];
   const actions: CalloutAction[] = [];
 
   function offerTime(fit: Fit | null): void {
     if (!fit) return;
     const time = format.dayAndClock(anchorTimeOf(fit, mode));
-    actions.push({ label: t(`fit.instead.${mode}`, { time }), onPress: () => plan.applyFit(fit) });
+    actions.push({
+      label: t(`fit.instead.${mode}`, { time }),
+      detail: changeWords(lengthChanges(written, fit.durationsMin)).join(' '),
+      onPress: () => plan.applyFit(fit),
+    });
   }
 
-  if (isPartial) lines.push(t('fit.nothingFits', { step: inTheWay }));
+  if (!clearsAll) lines.push(t('fit.nothingFits', { step: inTheWay }));
   const changes = onTime ? lengthChanges(written, onTime.durationsMin) : [];
   if (onTime && changes.length > 0) {
     const time = format.dayAndClock(anchorTimeOf(onTime, 'readyBy'));
     lines.push('', ...changeWords(changes), t(`fit.ready.${mode}`, { time }));
     actions.push({ label: t('fit.apply'), onPress: () => plan.applyFit(onTime) });
   } else {
-    if (earlier || later) lines.push(t(isPartial ? 'fit.nearestForSome' : 'fit.nearest'));
+    if (earlier || later) lines.push(t(clearsAll ? 'fit.nearest' : 'fit.nearestForSome'));
     [earlier, later].forEach(offerTime);
     const rest = restToLoosen(written);
     if (rest) {
@@ -66,35 +74,4 @@ export function FitOffer({
   }
 
   return <Callout {...warning} body={lines.join('\n')} actions={actions} />;
-}
-
-const hasAny = ({ onTime, earlier, later }: Fits): boolean => Boolean(onTime ?? earlier ?? later);
-
-/** If nothing clears both the busy hours and the other bakes, a partial fit clears one of the two. */
-function useFits(
-  steps: Step[],
-  { mode, anchorTime }: Anchor,
-  commitments: Commitments,
-): Fits & { isPartial: boolean } {
-  const now = useTime((time) => floorTo(time, MINUTE));
-  return useMemo(() => {
-    const { sleep, away, timeZone, chores } = commitments;
-    const request = {
-      steps,
-      mode,
-      anchorTime,
-      now,
-      timeZone,
-      busyHours: [sleep, ...away],
-      otherBusy: chores,
-    };
-    const whole = fitAroundBusyHours(request);
-    if (hasAny(whole) || chores.length === 0) return { ...whole, isPartial: !hasAny(whole) };
-
-    const hoursOnly = fitAroundBusyHours({ ...request, otherBusy: [] });
-    return {
-      ...(hasAny(hoursOnly) ? hoursOnly : fitAroundBusyHours({ ...request, busyHours: [] })),
-      isPartial: true,
-    };
-  }, [steps, mode, anchorTime, now, commitments]);
 }

@@ -14,12 +14,7 @@ import { changeWords, clashWords } from './fitWords';
 import { StartPassed } from './StartPassed';
 import { Timeline } from '../timeline/Timeline';
 
-export interface PreviewProps extends Omit<FitOfferProps, 'warning' | 'inTheWay'> {
-  /** Stands between the warnings and the plan. */
-  children: ReactNode;
-}
-
-export function Preview({ children, ...props }: PreviewProps): ReactNode {
+export function Preview(props: Omit<FitOfferProps, 'warning' | 'inTheWay'>): ReactNode {
   const { plan, commitments } = props;
   const { span, changes } = plan;
   const steps = withClashes(layOut(plan.steps, span.start), commitments);
@@ -45,7 +40,7 @@ export function Preview({ children, ...props }: PreviewProps): ReactNode {
         />
       )}
       <ClockChange span={span} />
-      {children}
+
       <Section title={t('schedule.plan')}>
         <DayStrips steps={steps} span={span} commitments={commitments} />
         <Timeline steps={steps} readyAt={span.end} />

@@ -57,6 +57,11 @@ export function Scheduler(props: SchedulerProps): ReactNode {
   );
   const hasSteps = recipe.steps.length > 0;
 
+  function changeTemperature(typed: TypedTemperature): void {
+    plan.undoFit();
+    setTemperature(typed);
+  }
+
   async function loosen(): Promise<void> {
     if ((await props.onLoosen?.()) ?? true) setRecipe(loosened(recipe));
   }
@@ -99,9 +104,8 @@ export function Scheduler(props: SchedulerProps): ReactNode {
         />
         <TimeBlock plan={plan} />
         <DayChoice plan={plan} />
-        <Preview plan={plan} written={today.steps} commitments={commitments} onLoosen={loosen}>
-          <DoughTemperature recipe={recipe} value={temperature} onChange={setTemperature} />
-        </Preview>
+        <DoughTemperature recipe={recipe} value={temperature} onChange={changeTemperature} />
+        <Preview plan={plan} written={today.steps} commitments={commitments} onLoosen={loosen} />
       </Scroll>
     </Screen>
   );

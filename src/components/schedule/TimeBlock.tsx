@@ -47,7 +47,6 @@ export function TimeBlock({ plan }: { plan: Plan }): ReactNode {
             color="text"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1}
             style={styles.time}
           >
             {format.clock(anchorTime)}

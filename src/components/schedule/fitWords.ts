@@ -9,8 +9,12 @@ import { CLASH_ICON } from '../recipe/looks';
 
 /** "Cold proof 14 h 30 instead of 12 h.", a line for each. */
 export function changeWords(changes: LengthChange[]): string[] {
-  return changes.map(({ title, minutes, fromMin }) =>
-    t('fit.change', { step: title, to: writeDuration(minutes), from: writeDuration(fromMin) }),
+  return changes.map(({ title, position, hasNamesake, minutes, fromMin }) =>
+    t('fit.change', {
+      step: hasNamesake ? t('fit.numbered', { title, number: position + 1 }) : title,
+      to: writeDuration(minutes),
+      from: writeDuration(fromMin),
+    }),
   );
 }
 

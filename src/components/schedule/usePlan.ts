@@ -10,7 +10,7 @@ import {
   type PlanMode,
   planSpan,
 } from '@/lib/planning/plan';
-import { type LengthChange, lengthChanges } from '@/lib/planning/refit';
+import { type LengthChange, lengthChanges, withFit } from '@/lib/planning/refit';
 import type { Step } from '@/lib/recipe/types';
 import { floorTo, type Interval, MINUTE } from '@/lib/time';
 
@@ -21,8 +21,6 @@ interface Choice {
 }
 
 interface AppliedFit extends Fit {
-  /** It lapses if these change, as they do with the dough temperature. */
-  written: Step[];
   choiceBefore: Choice;
 }
 
@@ -57,16 +55,8 @@ export function usePlan(written: Step[], open: (now: number) => Anchor): Plan {
       anchorTime: anchorTime === earliestAnchorTime(written, mode, minute) ? null : anchorTime,
     };
   });
-  const [lastFit, setFit] = useState<AppliedFit | null>(null);
-  const fit = lastFit?.written === written ? lastFit : null;
-  const steps = useMemo(
-    () =>
-      written.map((step, index) => ({
-        ...step,
-        durationMin: fit?.durationsMin[index] ?? step.durationMin,
-      })),
-    [written, fit],
-  );
+  const [fit, setFit] = useState<AppliedFit | null>(null);
+  const steps = useMemo(() => (fit ? withFit(written, fit) : written), [written, fit]);
 
   const { mode } = choice;
   const anchorAt = (now: number): Anchor => ({
@@ -99,7 +89,7 @@ export function usePlan(written: Step[], open: (now: number) => Anchor): Plan {
         mode,
         anchorTime: chosen.startTime === minute ? null : anchorTimeOf(chosen, mode),
       });
-      setFit({ ...chosen, written, choiceBefore: choice });
+      setFit({ ...chosen, choiceBefore: choice });
     },
     undoFit() {
       setChoice(fit?.choiceBefore ?? choice);

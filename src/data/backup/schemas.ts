@@ -62,7 +62,9 @@ const bake = z
   .object({
     id,
     recipeId: id,
-    recipeSnapshot: content,
+    recipeSnapshot: content.extend({
+      steps: z.array(step.extend({ unfittedMin: minutes.optional() })).max(LIMITS.steps),
+    }),
     mode: z.enum(PLAN_MODES),
     anchorTime: time,
     startTime: time,

@@ -6,6 +6,7 @@ export const bakes = {
     finished: '{{number}} to log',
   },
   view: { bakes: 'Bakes', agenda: 'Agenda' },
+  begun: '{{name}}, from {{time}}',
   noChores: 'No hands-on steps are coming up.',
   readyToLog: 'Ready to log',
   finishedAt: 'Finished {{time}}',

@@ -15,6 +15,8 @@ export const fit = {
     away: 'You’d be out for {{step}}, {{time}}.',
     overlap: '{{step}}, {{time}}, runs into {{other}} of {{bake}}.',
   },
+  numbered: '{{title}} (step {{number}})',
+  moveIt: 'Change time offers a fit.',
   change: '{{step}} {{to}} instead of {{from}}.',
   ready: { startAt: 'Ready {{time}}.', readyBy: 'Still ready {{time}}.' },
   apply: 'Make it fit',

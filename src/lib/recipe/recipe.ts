@@ -15,7 +15,7 @@ export function leewayOf({ shortestMin, longestMin }: Partial<Leeway>): Leeway |
 }
 
 /** A step at another length, with its leeway widened if it has to be. */
-export function withLength(step: Step, durationMin: number): Step {
+export function withLength({ unfittedMin, ...step }: Step, durationMin: number): Step {
   const leeway = leewayOf(step);
   if (!leeway) return { ...step, durationMin };
   return {

@@ -26,6 +26,8 @@ export interface Step extends Partial<Leeway> {
   durationMin: number;
   type: StepType;
   place?: RestPlace;
+  /** Only in a bake's snapshot: the length that the step had before the plan was fitted. */
+  unfittedMin?: number;
   note: string;
 }
 
