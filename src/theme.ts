@@ -110,3 +110,15 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** With the phone's text size, what is already large or lives in a fixed bar grows less than prose. */
+export const mostGrowth: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.1,
+  cardTitle: 1.3,
+  heading: 1.3,
+  overline: 1.4,
+  tiny: 1.1,
+  figureHuge: 1,
+  figureLarge: 1.3,
+  figure: 1.5,
+};

@@ -33,7 +33,7 @@ export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
           <View style={[styles.pill, { backgroundColor: palette[isSelected ? 'honey' : 'bar'] }]}>
             <Icon name={icon} size={20} color={isSelected ? 'ink' : 'onBar'} />
           </View>
-          <Text variant="tiny" color={isSelected ? 'honey' : 'onBar'} maxFontSizeMultiplier={1.2}>
+          <Text variant="tiny" color={isSelected ? 'honey' : 'onBar'}>
             {label}
           </Text>
         </Touchable>

@@ -27,7 +27,13 @@ export function Table({ headings, rows }: TableProps): ReactNode {
     <Card flush>
       <Row aria-hidden style={[styles.row, styles.head, { backgroundColor: well }]}>
         {headings.map((heading, column) => (
-          <Text key={column} variant="captionStrong" color="muted" style={styles.cell}>
+          <Text
+            key={column}
+            variant="captionStrong"
+            color="muted"
+            maxFontSizeMultiplier={1.3}
+            style={styles.cell}
+          >
             {heading}
           </Text>
         ))}
@@ -40,11 +46,16 @@ export function Table({ headings, rows }: TableProps): ReactNode {
             aria-label={`${name}: ${cells.map((cell, column) => `${headings[column]} ${cell}`).join(', ')}`}
             style={[styles.row, isMarked && { backgroundColor: honeyWash }]}
           >
-            <Text variant={isMarked ? 'smallStrong' : 'small'} grow>
+            <Text maxFontSizeMultiplier={1.3} variant={isMarked ? 'smallStrong' : 'small'} grow>
               {name}
             </Text>
             {cells.map((cell, column) => (
-              <Text key={column} variant="figureSmall" style={styles.cell}>
+              <Text
+                key={column}
+                variant="figureSmall"
+                maxFontSizeMultiplier={1.3}
+                style={styles.cell}
+              >
                 {cell}
               </Text>
             ))}

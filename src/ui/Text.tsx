@@ -2,7 +2,7 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { customText } from 'react-native-paper';
 
-import type { ColorName, TextVariant } from '@/theme';
+import { type ColorName, mostGrowth, type TextVariant } from '@/theme';
 
 import { usePalette } from './usePalette';
 
@@ -34,6 +34,7 @@ export function Text(props: TextProps): ReactNode {
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={mostGrowth[variant]}
       style={[tint, centered && styles.centered, grow && styles.grow, style]}
       {...rest}
     />

@@ -21,7 +21,6 @@ export function Countdown({ bake, ...text }: CountdownProps): ReactNode {
       aria-label={t('bake.left', { length: writeDuration(Math.ceil(left / MINUTE)) })}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.3}
       {...text}
     >
       {writeCountdown(left)}

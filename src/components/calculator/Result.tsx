@@ -21,7 +21,6 @@ export function Result({ label, value = '—', detail }: ResultProps): ReactNode
         variant="figureHuge"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1}
       >
         {value}
       </Text>

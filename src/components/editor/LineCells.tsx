@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions } from 'react-native';
 
 import { Input, type InputProps } from '@/ui/Field';
 
 import { useEditor, useEditorState } from './useEditor';
+
+const CELL_WIDTH = 80;
 
 export interface LineCellsProps {
   lineKey: string;
@@ -25,6 +27,8 @@ export function LineCells({ lineKey, name, amount, onTyping }: LineCellsProps): 
     nameInput.current?.focus();
   }, [takesCursor, editor]);
 
+  // With large text the two no longer fit side by side, and the amount goes under the name.
+  const width = CELL_WIDTH * useWindowDimensions().fontScale;
   const cell = { compact: true, returnKeyType: 'next', submitBehavior: 'submit' } as const;
   return (
     <>
@@ -33,7 +37,7 @@ export function LineCells({ lineKey, name, amount, onTyping }: LineCellsProps): 
         {...name}
         ref={nameInput}
         onSubmitEditing={() => amountInput.current?.focus()}
-        style={styles.name}
+        style={[styles.name, { flexBasis: width }]}
       />
       <Input
         {...cell}
@@ -46,13 +50,13 @@ export function LineCells({ lineKey, name, amount, onTyping }: LineCellsProps): 
           editor.tidy(lineKey);
         }}
         onSubmitEditing={() => editor.moveCursorPast(lineKey)}
-        style={styles.amount}
+        style={[styles.amount, { width }]}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80, marginHorizontal: 2 },
-  amount: { width: 80, textAlign: 'center' },
+  name: { flexGrow: 1, flexShrink: 1, marginHorizontal: 2 },
+  amount: { textAlign: 'center' },
 });

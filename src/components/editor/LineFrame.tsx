@@ -60,7 +60,7 @@ export function LineFrame(props: LineFrameProps): ReactNode {
           style={[styles.badge, { backgroundColor: palette[fill] }]}
         >
           <Icon name={badge.icon} size={18} color={text} />
-          <Text variant="tiny" color={text} maxFontSizeMultiplier={1.2}>
+          <Text variant="tiny" color={text}>
             {badge.label}
           </Text>
         </Touchable>
@@ -70,7 +70,7 @@ export function LineFrame(props: LineFrameProps): ReactNode {
         <Touchable
           aria-label={t('editor.options', { line: name })}
           aria-expanded={isOpen}
-          hitSlop={{ right: size.target - MORE_WIDTH }}
+
           onPress={() => editor.showOptions(isOpen ? null : lineKey)}
           style={styles.more}
         >
@@ -88,13 +88,12 @@ export function LineFrame(props: LineFrameProps): ReactNode {
   );
 }
 
-const MORE_WIDTH = 34;
-
 const styles = StyleSheet.create({
   frame: { borderRadius: corner.button, borderWidth: size.outline, padding: 2, marginBottom: 6 },
   badge: { width: 52, alignItems: 'center', justifyContent: 'center', borderRadius: corner.field },
   more: {
-    width: MORE_WIDTH,
+    width: size.target,
+    marginRight: -space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.field,

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useApp } from '@/hooks/useApp';
 import { useSettings } from '@/hooks/useSettings';
@@ -20,9 +19,9 @@ import { Row } from '@/ui/layout';
 import { DeleteRecipe } from './DeleteRecipe';
 import { EditorList, type EditorListHandle } from './EditorList';
 import { Totals } from './Totals';
-import { EditorContext } from './useEditor';
+import { EditorContext, useEditor, useEditorState } from './useEditor';
 import { Screen } from '../frame/Screen';
-import { useLeaveGuard } from '../frame/useLeaveGuard';
+import { type LeaveGuard, useLeaveGuard } from '../frame/useLeaveGuard';
 
 export interface RecipeEditorProps {
   /** The recipe to save over. Without it, saving makes a new one. */
@@ -51,7 +50,7 @@ export function RecipeEditor({
     if (pasted) created.change(pasted);
     return created;
   });
-  const guard = useLeaveGuard(useStore(editor.store, editor.hasChanges));
+  const guard = useRef<LeaveGuard>(null);
   const list = useRef<EditorListHandle>(null);
 
   function pointOut(fault: DraftFault): void {
@@ -69,12 +68,12 @@ export function RecipeEditor({
     const id = recipe && (await recipes.save(recipe, original));
     if (!id) return;
     haptics.success();
-    guard.release();
+    guard.current?.release();
     router.dismissTo(`/recipe/${id}`);
   }
 
   function leaveDeleted(): void {
-    guard.release();
+    guard.current?.release();
     router.dismissTo('/');
   }
 
@@ -84,7 +83,7 @@ export function RecipeEditor({
         task
         title={original ? t('editor.editTitle') : t('recipes.new')}
         footer={
-          <Row gap="lg">
+          <Row gap="lg" wrap>
             <Totals />
             <Button grow label={t('common.save')} onPress={save} />
           </Row>
@@ -93,8 +92,15 @@ export function RecipeEditor({
         <EditorList ref={list} head={head}>
           {original && <DeleteRecipe recipe={original} onDeleted={leaveDeleted} />}
         </EditorList>
-        {guard.question}
+        <DraftGuard ref={guard} />
       </Screen>
     </EditorContext>
   );
+}
+
+/** A part of its own, so that the first keystroke doesn't redraw the whole form. */
+function DraftGuard({ ref }: { ref: Ref<LeaveGuard> }): ReactNode {
+  const guard = useLeaveGuard(useEditorState(useEditor().hasChanges));
+  useImperativeHandle(ref, () => guard);
+  return guard.question;
 }

@@ -69,17 +69,12 @@ export function Screen({
           />
           <Column gap="none" grow>
             {overline !== undefined && (
-              <Text variant="overline" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text variant="overline" color="muted" numberOfLines={1}>
                 {overline}
               </Text>
             )}
             {title !== undefined && (
-              <Text
-                role="heading"
-                variant="cardTitle"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
+              <Text role="heading" variant="cardTitle" numberOfLines={1}>
                 {title}
               </Text>
             )}

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
 import { corner, size, space } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Input } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { usePalette } from '@/ui/usePalette';
+import { Touchable } from '@/ui/Touchable';
 
 const LONGEST_SEARCH = 100;
 
@@ -22,23 +23,31 @@ export function SearchField({
   value,
   onChange,
 }: SearchProps & { label: string }): ReactNode {
-  const palette = usePalette();
   return (
-    <Searchbar
-      aria-label={label}
-      placeholder={label}
-      placeholderTextColor={palette.hint}
-      value={value}
-      onChangeText={onChange}
-      maxLength={LONGEST_SEARCH}
-      autoCorrect={false}
-      icon={() => <Icon name="search" size={20} color="muted" />}
-      clearIcon={() => value !== '' && <Icon name="close" size={20} color="muted" />}
-      searchAccessibilityLabel={t('common.search')}
-      clearAccessibilityLabel={t('common.clear')}
-      style={[styles.field, { backgroundColor: palette.card, borderColor: palette.line }]}
-      inputStyle={styles.input}
-    />
+    <Row style={styles.field}>
+      <Input
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={LONGEST_SEARCH}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      <View style={[styles.end, styles.glass]}>
+        <Icon name="search" size={20} color="muted" />
+      </View>
+      {value !== '' && (
+        <Touchable
+          aria-label={t('common.clear')}
+          onPress={() => onChange('')}
+          style={[styles.end, styles.clear]}
+        >
+          <Icon name="close" size={20} color="muted" />
+        </Touchable>
+      )}
+    </Row>
   );
 }
 
@@ -54,11 +63,15 @@ export function NoMatch({ value, onChange }: SearchProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: {
-    marginHorizontal: space.gutter,
-    marginBottom: space.sm,
-    borderWidth: size.outline,
-    borderRadius: corner.round,
+  field: { marginHorizontal: space.gutter, marginBottom: space.sm },
+  input: { flex: 1, paddingHorizontal: size.target, borderRadius: corner.round },
+  end: {
+    position: 'absolute',
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
-  input: { minHeight: size.target, minWidth: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  glass: { left: space.xs, pointerEvents: 'none' },
+  clear: { right: space.xs, borderRadius: corner.round },
 });

@@ -26,7 +26,7 @@ export function TabScreen({ status, title, action, children }: TabScreenProps): 
           <Text variant="overline" color="muted">
             {status}
           </Text>
-          <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.2}>
+          <Text role="heading" variant="screenTitle">
             {title}
           </Text>
         </Column>

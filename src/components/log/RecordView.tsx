@@ -52,7 +52,7 @@ export function RecordView({ record }: { record: BakeRecord }): ReactNode {
           <Text variant="overline" color="muted">
             {t('bakes.finishedAt', { time: format.dayAndClock(log.finishedAt) })}
           </Text>
-          <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.2}>
+          <Text role="heading" variant="screenTitle">
             {bake.recipeSnapshot.name}
           </Text>
           <Row gap="md" wrap>

@@ -65,7 +65,7 @@ export function RecipeDetail({ recipe, batch: remembered }: RecipeInUse): ReactN
       }
     >
       <Scroll>
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.2}>
+        <Text role="heading" variant="screenTitle">
           {recipe.name}
         </Text>
         <Headlines recipe={recipe} />

@@ -45,18 +45,20 @@ export function RailRow(props: RailRowProps): ReactNode {
       >
         {isDone && <Icon name="check" size={14} color="muted" />}
       </View>
-      {time !== undefined && (
-        <Text variant="figureSmall" color={color} style={time.length > 5 && styles.longTime}>
-          {time}
-        </Text>
-      )}
-      <Column gap="none" align="flex-start" grow>
-        <Text variant={isStrong ? 'smallStrong' : 'small'} color={color}>
-          {title}
-        </Text>
-        {flag}
-      </Column>
-      {trailing}
+      <Row wrap grow style={styles.words}>
+        {time !== undefined && (
+          <Text variant="figureSmall" color={color} style={time.length > 5 && styles.longTime}>
+            {time}
+          </Text>
+        )}
+        <Column gap="none" align="flex-start" style={styles.title}>
+          <Text variant={isStrong ? 'smallStrong' : 'small'} color={color}>
+            {title}
+          </Text>
+          {flag}
+        </Column>
+        {trailing}
+      </Row>
     </Row>
   );
 
@@ -89,6 +91,8 @@ const DOT = 20;
 
 const styles = StyleSheet.create({
   face: { minHeight: size.target, paddingHorizontal: space.md, paddingVertical: space.xs },
+  words: { rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   rail: { position: 'absolute', top: 0, bottom: 0, left: space.md + DOT / 2 - 1, width: 2 },
   dot: {
     width: DOT,

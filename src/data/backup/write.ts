@@ -45,8 +45,8 @@ async function writeRecords(sql: Sql, archive: ArchiveWriter): Promise<string[]>
   return photoNames;
 }
 
-function inBatches(ids: string[]): string[][] {
-  return Array.from({ length: Math.ceil(ids.length / RECORDS_A_FILE) }, (_, index) =>
-    ids.slice(index * RECORDS_A_FILE, (index + 1) * RECORDS_A_FILE),
+export function inBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / RECORDS_A_FILE) }, (_, index) =>
+    items.slice(index * RECORDS_A_FILE, (index + 1) * RECORDS_A_FILE),
   );
 }
