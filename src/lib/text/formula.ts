@@ -68,7 +68,11 @@ function listDoubt(item: Listed, dough: Listed[]): DoubtReason | undefined {
 
 function isSameThing(one: IngredientLine, other: IngredientLine): boolean {
   if (one.kind !== other.kind || one.kind === 'other') return false;
-  return one.kind === 'starter' || one.name.toLowerCase() === other.name.toLowerCase();
+  return one.kind === 'starter' || bareName(one) === bareName(other);
+}
+
+function bareName({ name }: IngredientLine): string {
+  return name.toLowerCase().replace(/(?:,| \().*/, '');
 }
 
 /** Flour, water, starter or salt that the method uses and no row accounts for. */
@@ -81,19 +85,22 @@ function missingBasics(steps: Entry[], items: Listed[]): Entry[] {
   });
 }
 
-/** What a step weighs out, as in "add 18 g salt", when the list has nothing like it. */
+/** What a step weighs out, as in "add 18 g salt", when the list doesn't hold that much of it. */
 function unlistedIn(step: Line, dough: Listed[], levain: Listed[]): Entry[] {
   const tidied = tidy(step.text);
-  return findWeights(tidied).flatMap(({ start, end, grams }) => {
-    const name = NAME_AFTER.exec(tidied.slice(end))?.[1] ?? '';
+  const unlisted = findWeights(tidied).flatMap(({ start, end, grams = 0 }) => {
+    const name = NAME_AFTER.exec(tidied.slice(end))?.[1];
+    if (!name) return [];
     const kind = guessKind(name);
-    if (!kind) return [];
     const words = anyOf(name);
     const isLike = ({ row }: Listed): boolean =>
-      kind === 'other' ? words.test(row.name.toLowerCase()) : row.kind === kind;
+      kind && kind !== 'other' ? row.kind === kind : words.test(row.name.toLowerCase());
     const isListed =
-      dough.some(isLike) || levain.some((item) => isLike(item) && item.row.exactGrams === grams);
-    const text = tidied.slice(start, end) + name;
-    return isListed ? [] : { ...step, text, heading: '', isAside: true };
+      sum(dough.filter(isLike).map(({ row }) => row.exactGrams ?? 0)) >= grams ||
+      levain.some((item) => isLike(item) && item.row.exactGrams === grams);
+    return isListed ? [] : { kind, text: tidied.slice(start, end) + name };
   });
+  // An unknown name is an ingredient only beside a known one: "cut into 90 g pieces" adds nothing.
+  if (!unlisted.some(({ kind }) => kind)) return [];
+  return unlisted.map(({ text }) => ({ ...step, text, heading: '', isAside: true }));
 }

@@ -15,7 +15,7 @@ export interface Timing {
   isOpenEnded: boolean;
 }
 
-const REPEATS = anyOf(String.raw`every repeat\w* interval twice \d+.(?:more.)?(?:times|sets)
+export const REPEATS = anyOf(String.raw`every repeat\w* interval twice \d+.(?:more.)?(?:times|sets)
   (?:sets|rounds|series).of (?:min|minute|hour)s?.apart in.between (?:between|after).each between.(?:fold|set)
   (?:[2-9]|few|several).(?:more.)?(?:coil.|stretch\w*.\S+.)?folds`);
 /** "After 30 minutes", "1 hour before baking" and "keeps for 3 days" aren't a step's length. */

@@ -1,5 +1,6 @@
 /** Sorts pasted lines into a name, ingredients, steps and notes. */
 import { hasAmount } from './ingredient';
+import { REPEATS } from './length';
 import type { Line } from './lines';
 import {
   isBareSection,
@@ -10,7 +11,7 @@ import {
   type Section,
   sectionNamed,
 } from './shape';
-import { mentionsTime } from './times';
+import { inFigures, mentionsTime } from './times';
 import { findWeights } from './weights';
 import { wordCount } from './words';
 import { tidy } from '../input/number';
@@ -34,6 +35,7 @@ export interface Outline {
 const TITLE_LABEL = /^(?:title|recipe): ["']?(.+?)["']?$/i;
 const MOST_TITLE_WORDS = 14;
 const TIME_IN_BRIEF = /^\w+ time\b/i;
+const ALTERNATIVE = /\balternat(?:e|ive)\b/;
 const SPOKEN = /\b(?:i|you|we|this|is|are|will)\b/i;
 
 export function isOverLimits(rows: { ingredients: unknown[]; steps: unknown[] }): boolean {
@@ -47,11 +49,16 @@ export function outlineOf(lines: Line[]): Outline {
   const outline: Outline = { name, ingredients: [], steps: [], notes: isLong(name) ? [name] : [] };
   let section: Section = 'open';
   let heading = '';
+  let isAlternative = false;
 
   for (const line of withHeadingsAsLabels(lines.filter((line) => line !== title))) {
     if (isOverLimits(outline)) break;
     if (!isHeading(line)) {
-      addLine(outline, { ...line, heading, isAside: section === 'notes' }, section);
+      addLine(
+        outline,
+        { ...line, heading, isAside: isAlternative || section === 'notes' },
+        section,
+      );
       continue;
     }
     const tidied = tidy(line.text);
@@ -62,8 +69,12 @@ export function outlineOf(lines: Line[]): Outline {
     section = sectionNamed(tidied) ?? (section === 'notes' ? 'open' : section);
     // "Ingredients" straight under "Levain" lists the levain's.
     if (!isBareSection(tidied) || !isUnderLevain) heading = tidied;
+    // An alternative may have headings of its own, so nothing says where it ends.
+    if (ALTERNATIVE.test(tidied)) isAlternative = true;
 
     if (mentionsTime(line.text)) outline.steps.push({ ...line, heading, isAside: true });
+    else if (REPEATS.test(inFigures(line.text)))
+      outline.steps.push({ ...line, heading, isAside: false });
     else if (!isBareSection(tidied) || section === 'notes') outline.notes.push(line.text);
   }
   return outline;

@@ -114,6 +114,29 @@ describe('ingredients', () => {
     ]);
   });
 
+  it('flags a flour that is listed again without its remark', () => {
+    const draft = paste('450 g rye flour (stoneground)', '40 g rye flour');
+
+    expect(reasons(draft.ingredients)).toEqual(['countedTwice', 'countedTwice']);
+  });
+
+  it('offers a step’s flour when the list holds less than that', () => {
+    expect(paste('40 g rye flour', 'Stir in 600 g white flour.').ingredients[1]).toMatchObject({
+      weight: '600 g',
+      doubt: { reason: 'notListed' },
+    });
+  });
+
+  it('offers an unknown name that a step weighs out beside a known one', () => {
+    const { ingredients } = paste('1. Mix 200 g Red Fife and 150 g water.');
+
+    expect(ingredients.map(({ weight }) => weight)).toEqual(['200 g', '150 g']);
+  });
+
+  it('takes no ingredient from the weight of a piece', () => {
+    expect(paste('1. Divide into 90 g pieces.').ingredients).toEqual([]);
+  });
+
   it('asks for salt that the method uses and the list leaves out', () => {
     expect(paste('500 g flour', 'Add a spoon of salt.').ingredients[1]).toMatchObject({
       name: 'Salt',
@@ -186,6 +209,28 @@ describe('steps', () => {
 
   it('flags a timed instruction that is among the notes', () => {
     expect(reasons(paste('Notes', 'Cool for 2 hours.').steps)).toEqual(['maybeNotStep']);
+  });
+
+  it('flags a heading that repeats the steps under it', () => {
+    const { steps } = paste('Method', 'Do this three times:', '- Rest 20 minutes');
+
+    expect(reasons(steps)).toEqual(['repeats', undefined]);
+  });
+
+  it('keeps a step that follows a clock time and a dash', () => {
+    expect(reasons(paste('Method', '6:40 pm — Preheat the stone').steps)).toEqual(['noTime']);
+  });
+
+  it('flags the steps of an alternative, under whatever heading', () => {
+    const { steps } = paste('1. Rest 1 hour.', '## Alternative', '### Sunday', '- Rest 2 hours');
+
+    expect(reasons(steps)).toEqual([undefined, 'maybeNotStep']);
+  });
+
+  it('flags a time that is about keeping the starter', () => {
+    const { steps } = paste('1. Rest 1 hour.', '## Feeding', '- Refrigerate for 2 days');
+
+    expect(reasons(steps)).toEqual([undefined, 'maybeNotStep']);
   });
 
   it('keeps the total time in the notes', () => {

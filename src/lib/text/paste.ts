@@ -14,6 +14,7 @@ import { type Refusal, refuse } from '../input/number';
 export const MOST_PASTED_CHARACTERS = 20_000;
 
 const SUMMARY = /timeline|schedule|overview|timing/;
+const STARTER_UPKEEP = /feeding|maintenance|maintaining/;
 
 export function readPastedRecipe(
   text: string,
@@ -49,7 +50,8 @@ function readMethod(entries: Entry[]): StepLine[] {
     const above = inFigures(entries[index - 1]?.text ?? '');
     const isPutAway = isChilled(above) && !mentionsTime(above);
     const step = readStepLine(entry, isPutAway ? above : entry.heading);
-    const isAside = entry.isAside || (hasMethod && SUMMARY.test(entry.heading));
+    const isSummary = hasMethod && SUMMARY.test(entry.heading);
+    const isAside = entry.isAside || isSummary || STARTER_UPKEEP.test(entry.heading);
     return isAside ? { ...step, doubt: { reason: 'maybeNotStep', line: entry.original } } : step;
   });
 }

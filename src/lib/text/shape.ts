@@ -34,7 +34,7 @@ const VERB =
   do dust feed ferment fold heat knead leave let mix perform place pour pre-?heat pre-?shape proof
   prove put refrigerate remove repeat rest retard roll score shape sprinkle stir stretch take
   transfer turn use wait weigh whisk`);
-const ORDER = new RegExp(`(?:^|[.:,] |then )${VERB.source}`);
+const ORDER = new RegExp(`(?:^|[.:,] | - |then )${VERB.source}`);
 const PREFERMENT = anyOf('pre.?ferment sponge poolish biga build feed sour ^sourdough:?$');
 const KEEPING = anyOf('keeps will.keep stored? storage freeze');
 const FEW_WORDS = 8;
