@@ -25,7 +25,7 @@ const MOMENT_AFTER =
   /^\)? (?:later|ahead|earlier|beforehand|in advance|into|each|per|(?:on )?(?:a|each|either) side|mark)\b/;
 const RELATIVE_AFTER = /^(?: or so)? (?:before|prior|after)\b/;
 const OPEN_BEFORE =
-  /(?:\b(?:at least|up to|at most|than|minimum|maximum|max|over|under)(?: of| about| for)?|[<>]) ?$/;
+  /(?:\b(?:at least|up to|at most|than|minimum|maximum|max|over|under)(?: of| about| for)?|[<>]) ?$|\bat least \d/;
 const OPEN_AFTER = /^\+|^ (?:minimum|max)|\bor (?:even )?(?:more|longer|less)\b/;
 /** A time that is left once the readable one is taken out: "14+ hours", "a day". */
 const OTHER_TIME = /\b(?:min|minute|hour|hr|week)s?\b|\b(?:days|a day)\b/;
@@ -34,7 +34,7 @@ const BARE_TIME =
   /\b(?:then|another|further|and|for|plus|\+) \d{1,2}(?:-\d+)?(?=$|[.,;)](?!\d)| (?:more|with|uncovered|lid|at\b))/;
 /** A wait of its own beside the timed one: "then let it rise until doubled". */
 const UNTIMED_WAIT =
-  /\b(?:rise|proof|prove|ferment|rest|sit|bak(?:e|ing))\b[^.,]{0,40} until|\b(?:let|leave|allow) (?:\w+ ){0,3}(?:rise|proof|prove|rest)\b/;
+  /\b(?:rise|proof|prove|ferment|rest|sit|bak(?:e|ing))\b[^.,]{0,40} until|\b(?:let|leave|allow) (?:\w+ ){0,3}(?:rise|proof|prove|rest)\b|(?:\band|\bthen|\.) bake\b/;
 const SHORTEST_NIGHT_MIN = 6 * 60;
 /** "Fold 2 - 30 min" is the second fold, and no range is that wide. */
 const WIDEST_RANGE = 6;

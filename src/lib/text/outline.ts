@@ -35,7 +35,7 @@ export interface Outline {
 const TITLE_LABEL = /^(?:title|recipe): ["']?(.+?)["']?$/i;
 const MOST_TITLE_WORDS = 14;
 const TIME_IN_BRIEF = /^\w+ time\b/i;
-const ALTERNATIVE = /\balternat(?:e|ive)\b/;
+const ALTERNATIVE = /\b(?:alternate|alternatives?|variations?)\b/;
 const SPOKEN = /\b(?:i|you|we|this|is|are|will)\b/i;
 
 export function isOverLimits(rows: { ingredients: unknown[]; steps: unknown[] }): boolean {

@@ -221,8 +221,8 @@ describe('steps', () => {
     expect(reasons(paste('Method', '6:40 pm — Preheat the stone').steps)).toEqual(['noTime']);
   });
 
-  it('flags the steps of an alternative, under whatever heading', () => {
-    const { steps } = paste('1. Rest 1 hour.', '## Alternative', '### Sunday', '- Rest 2 hours');
+  it.each(['Alternative', 'Variations'])('flags every step below the heading %s', (heading) => {
+    const { steps } = paste('1. Rest 1 hour.', `## ${heading}`, '### Sunday', '- Rest 2 hours');
 
     expect(reasons(steps)).toEqual([undefined, 'maybeNotStep']);
   });

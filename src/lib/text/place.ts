@@ -3,8 +3,9 @@ import type { Timing } from './length';
 import type { RestPlace } from '../recipe/types';
 
 const OUT_OF_FRIDGE = /\b(?:from|out of) (?:the |your )?(?:fridge|refrigerator)/g;
+/** A bare "4 c" is four cups unless "at" comes before it. */
 const COLD =
-  /fridge|refrigerat|retard|\bchill\b|\bcold[ -](?:pro|ferm|ris|bulk|rest)|\b(?:[2-7] ?°? ?(?:c|degrees)|(?:3\d|4[0-5]) ?(?:°|degrees)? ?f)\b/;
+  /fridge|refrigerat|retard|\bchill\b|\bcold[ -](?:pro|ferm|ris|bulk|rest)|\b(?:[2-7] ?(?:° ?c|degrees)|at (?:\w+ |\d-)?[2-7] ?c|(?:3\d|4[0-5]) ?(?:°|degrees)? ?f)\b/;
 const WARM = /room[ -]temp|\bcounter|\bwarm(?! water)/;
 const ELSEWHERE = /freezer|cellar|garage|somewhere co|\b(?:cool|cold) (?:place|spot|room)/;
 const RISING = /\b(?:bulk|ris(?:e|ing)|proof|prov(?:e|ing)|ferment|ripen|doubl)/;

@@ -38,6 +38,8 @@ it.each([
 it.each([
   ['Refrigerate the shaped loaves overnight (10-14 hours).', 'fridge'],
   ['Take it out of the fridge and let it rise for 2 hours.', 'counter'],
+  ['Proof at 4C for 12 hours.', 'fridge'],
+  ['Stir in 2 c flour and let rise 4 hours.', 'counter'],
   ['Cool at room temperature for 1 hour.', undefined],
 ])('finds where "%s" happens', (text, place) => {
   const row = read(text);
@@ -52,6 +54,7 @@ it.each([
   ['Bake 20 minutes covered, then 25 uncovered.', 'severalTimes'],
   ['Proof for 2 hours or overnight.', 'severalTimes'],
   ['Knead 5 minutes, then let it rise until doubled.', 'severalTimes'],
+  ['Rest for 40 minutes, then bake on a hot stone.', 'severalTimes'],
   ['Rest 1 hour 15', 'unclearTime'],
   ['Fold every 30 minutes.', 'repeats'],
   ['Give it four folds, resting 30 minutes after each.', 'repeats'],
@@ -65,6 +68,7 @@ it.each([
 
 it.each([
   ['Refrigerate for up to 2 days.', 'openEnded'],
+  ['Rest for at least 20, but better 45 minutes.', 'openEnded'],
   ['Mix well and cover for 20 minutes.', 'unclearType'],
   ['Add the salt and give it 15 minutes.', 'unclearType'],
   ['Fold, 20 min rest', 'unclearType'],
