@@ -1,4 +1,4 @@
-/** The batch that a recipe was last scaled to. Editing the recipe forgets it. */
+/** The batch that a recipe was last scaled to.  */
 import type { Batch } from '@/lib/formula/batch';
 import type { Sql } from '@/services/sql';
 
@@ -6,6 +6,10 @@ import { putRows } from './rows';
 
 export function saveBatch(sql: Sql, recipeId: string, batch: Batch): Promise<void> {
   return putRows(sql, 'batch', [{ id: recipeId, ...batch }]);
+}
+
+export function deleteBatch(sql: Sql, recipeId: string): Promise<void> {
+  return sql.run('DELETE FROM batch WHERE id = ?', [recipeId]);
 }
 
 export async function findBatch(sql: Sql, recipeId: string): Promise<Batch | null> {

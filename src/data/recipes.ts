@@ -26,7 +26,7 @@ export async function saveRecipe(sql: Sql, recipe: Recipe, newId: () => string):
       searchText: searchable(recipe.name),
     },
   ]);
-  await sql.run('DELETE FROM batch WHERE id = ?', [recipe.id]);
+
   await sql.run('DELETE FROM ingredient WHERE recipeId = ?', [recipe.id]);
   await sql.run('DELETE FROM step WHERE recipeId = ?', [recipe.id]);
   await putRows(sql, 'ingredient', childRows(ingredients));

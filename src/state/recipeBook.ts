@@ -1,5 +1,5 @@
 import { findLastPlan } from '@/data/bakes';
-import { findBatch, saveBatch } from '@/data/batches';
+import { deleteBatch, findBatch, saveBatch } from '@/data/batches';
 import { BUILT_IN_RECIPES } from '@/data/builtIn';
 import {
   countDependents,
@@ -11,7 +11,7 @@ import {
   saveRecipe,
 } from '@/data/recipes';
 import { causeOf } from '@/lib/errors';
-import { asWritten, type Batch } from '@/lib/formula/batch';
+import { asWritten, type Batch, makesTheSame } from '@/lib/formula/batch';
 import { loosened } from '@/lib/planning/leeway';
 import type { Anchor } from '@/lib/planning/plan';
 import type { Recipe, RecipeContent, RecipeSummary } from '@/lib/recipe/types';
@@ -40,7 +40,7 @@ export interface RecipeBook {
   save(content: RecipeContent, original?: Recipe): Promise<string | null>;
   rememberBatch(id: string, batch: Batch): Promise<boolean>;
   /** Gives the longest rest some leeway. */
-  loosen(recipe: Recipe, batch: Batch): Promise<boolean>;
+  loosen(recipe: Recipe): Promise<boolean>;
   share(recipe: RecipeContent): Promise<void>;
   remove(id: string): Promise<boolean>;
 }
@@ -76,16 +76,15 @@ export function createRecipeBook({ services, storage, bakes, album, messages }: 
         createdAt: original?.createdAt ?? now,
         updatedAt: now,
       };
-      const saved = await storage.save((sql) => saveRecipe(sql, recipe, services.newId));
+      const saved = await storage.save(async (sql) => {
+        await saveRecipe(sql, recipe, services.newId);
+        if (original && !makesTheSame(original, recipe)) await deleteBatch(sql, recipe.id);
+      });
       return saved ? recipe.id : null;
     },
 
     rememberBatch: (id, batch) => storage.save((sql) => saveBatch(sql, id, batch)),
-    loosen: (recipe, batch) =>
-      storage.save(async (sql) => {
-        await saveRecipe(sql, loosened(recipe), services.newId);
-        await saveBatch(sql, recipe.id, batch);
-      }),
+    loosen: (recipe) => storage.save((sql) => saveRecipe(sql, loosened(recipe), services.newId)),
     share: (recipe) =>
       services.documents
         .shareText(writeRecipeText(recipe))

@@ -53,6 +53,18 @@ it('saves once the baker has given the missing weight', async () => {
   expect(screen.getByLabelText('Total time: 5 h 55')).toBeVisible();
 });
 
+it('gives the untimed hands-on steps five minutes in one tap, and no untimed rest', async () => {
+  await paste('Loaf\n\n500 g flour\n\nMix the dough.\nLet it rise until doubled.\nShape the loaf.');
+
+  await tap('Give 2 untimed hands-on steps 5 min each');
+
+  expect([1, 2, 3].map((number) => field(`Step ${number} length`).props.value)).toEqual([
+    '5 min',
+    '',
+    '5 min',
+  ]);
+});
+
 it('refuses more than 20,000 characters, and keeps the text', async () => {
   const long = TEXT.repeat(200);
 

@@ -1,3 +1,5 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import { loaf } from '../support/builders';
 import {
   choose,
@@ -48,6 +50,27 @@ it('refuses a batch with more than 100 kg of anything', async () => {
 
   expect(screen.getByText(/100,000 g of any ingredient/)).toBeVisible();
   expect(field('Loaves')).toHaveDisplayValue('1');
+});
+
+it('goes back to the batch it had when a field is cleared digit by digit', async () => {
+  fireEvent(field('Each loaf'), 'focus');
+  for (const text of ['96', '9', '']) fireEvent.changeText(field('Each loaf'), text);
+  await settle();
+
+  expect(weights()[0]).toBe('500 g');
+});
+
+it.each([
+  ['Name', 'Miche', '1,000 g'],
+  ['Ingredient 1 weight', '600', '600 g'],
+])('keeps a batch through an edit only if the amounts stay: %s', async (label, text, flour) => {
+  await tap('Loaves: more');
+
+  await tap('Edit');
+  type(label, text);
+  await tap('Save');
+
+  expect(weights()[0]).toBe(flour);
 });
 
 it('remembers the batch, and leaves the recipe as written', async () => {

@@ -17,7 +17,7 @@ export default function ScheduleRoute(): ReactNode {
             recipeId={recipe.id}
             recipe={scaled(contentOf(recipe), batch)}
             lastPlan={lastPlan}
-            onLoosen={() => recipes.loosen(recipe, batch)}
+            onLoosen={() => recipes.loosen(recipe)}
             onConfirm={bakes.schedule}
           />
         </Gated>

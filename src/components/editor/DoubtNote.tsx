@@ -23,7 +23,7 @@ export function DoubtNote({ lineKey, doubt, amount }: DoubtNoteProps): ReactNode
       icon="help"
       title={t(`doubts.${doubt.reason}`)}
       body={`“${doubt.line}”`}
-      actions={[amount.trim() === '' ? drop : accept]}
+      actions={amount.trim() === '' ? [drop] : [accept, drop]}
     />
   );
 }

@@ -65,6 +65,7 @@ export function EditorList({ ref, head, children }: EditorListProps): ReactNode 
       onScrollOffsetChange={trackOffset}
       onContentSizeChange={reveal}
       onScrollToIndexFailed={({ index, averageItemLength }) => scrollTo(index * averageItemLength)}
+      initialNumToRender={4}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.list}

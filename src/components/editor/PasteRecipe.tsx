@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
-import type { Draft } from '@/lib/draft/draft';
-import { writeNumber } from '@/lib/input/write';
+import { type Draft, kindOf, type StepLine } from '@/lib/draft/draft';
+import { writeDuration, writeNumber } from '@/lib/input/write';
+import { guessStepType } from '@/lib/recipe/guess';
 import { LIMITS } from '@/lib/recipe/limits';
 import { MOST_PASTED_CHARACTERS, readPastedRecipe } from '@/lib/text/paste';
 import { Button } from '@/ui/Button';
@@ -13,7 +14,7 @@ import { Field } from '@/ui/Field';
 import { Scroll } from '@/ui/Scroll';
 
 import { RecipeEditor } from './RecipeEditor';
-import { useEditorState } from './useEditor';
+import { useEditor, useEditorState } from './useEditor';
 import { Screen } from '../frame/Screen';
 import { useLeaveGuard } from '../frame/useLeaveGuard';
 
@@ -72,12 +73,39 @@ function PasteBox({ onRead }: { onRead: (draft: Draft) => void }): ReactNode {
   );
 }
 
-function DoubtCount(): ReactNode {
-  const count = useEditorState(
-    ({ draft }) => [...draft.ingredients, ...draft.steps].filter((line) => line.doubt).length,
+/** Recipes seldom say how long mixing or shaping takes. */
+const SHORT_JOB = writeDuration(5);
+
+function isUntimedJob(line: StepLine): boolean {
+  return (
+    line.doubt?.reason === 'noTime' &&
+    line.duration === '' &&
+    guessStepType(line.title) === 'active'
   );
+}
+
+function DoubtCount(): ReactNode {
+  const editor = useEditor();
+  const { ingredients, steps } = useEditorState(({ draft }) => draft);
+  const count =
+    ingredients.filter((line) => line.doubt || !kindOf(line)).length +
+    steps.filter((line) => line.doubt).length;
+  const untimed = steps.filter(isUntimedJob);
+  const timeThem = {
+    label: t('editor.paste.timeJobs', { count: untimed.length, length: SHORT_JOB }),
+    onPress: () =>
+      untimed.forEach(({ key }) =>
+        editor.changeStep(key, { duration: SHORT_JOB, doubt: undefined }),
+      ),
+  };
   if (count === 0) return <Callout icon="check" wash="mint" title={t('editor.paste.settled')} />;
-  return <Callout icon="help" title={t('editor.paste.doubts', { count })} />;
+  return (
+    <Callout
+      icon="help"
+      title={t('editor.paste.doubts', { count })}
+      actions={untimed.length > 0 ? [timeThem] : []}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -37,6 +37,8 @@ export function BatchBlock({ recipe, batch, onChange }: BatchBlockProps): ReactN
   const format = useFormat();
   const { units } = useSettings();
   const [typed, setTyped] = useState<Partial<Record<BatchMeasure, string>>>({});
+  // Deleting "971" passes through "97" and "9", and shouldn't leave a 9 g loaf behind.
+  const [beforeTyping, setBeforeTyping] = useState(batch);
   const [problem, setProblem] = useState<Problem>();
 
   function propose(changed: Batch, stillTyped = {}): void {
@@ -48,7 +50,7 @@ export function BatchBlock({ recipe, batch, onChange }: BatchBlockProps): ReactN
 
   function type(measure: BatchMeasure, text: string): void {
     const weight = readWeight(text, units);
-    propose(weight.ok ? withMeasure(recipe, batch, measure, weight.grams) : batch, {
+    propose(weight.ok ? withMeasure(recipe, batch, measure, weight.grams) : beforeTyping, {
       [measure]: text,
     });
     if (!weight.ok) setProblem(`weight.${weight.reason}`);
@@ -71,6 +73,7 @@ export function BatchBlock({ recipe, batch, onChange }: BatchBlockProps): ReactN
             label={t(`recipe.batch.${measure}`)}
             value={typed[measure] ?? format.weight(weighable(measureOf(recipe, batch, measure)))}
             onChangeText={(text) => type(measure, text)}
+            onFocus={() => setBeforeTyping(batch)}
             onBlur={() => !problem && setTyped({})}
           />
         ))}

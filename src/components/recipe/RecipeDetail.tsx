@@ -8,8 +8,9 @@ import { hydrationPercent } from '@/lib/formula/hydration';
 import { doughWeight, hydrationWithoutStarter } from '@/lib/formula/percentages';
 import { writeDuration, writePercent } from '@/lib/input/write';
 import { contentOf, totalMinutes } from '@/lib/recipe/recipe';
-import type { RecipeContent } from '@/lib/recipe/types';
+import type { Recipe, RecipeContent } from '@/lib/recipe/types';
 import type { RecipeInUse } from '@/state/recipeBook';
+import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Button, IconButton, SmallButton } from '@/ui/Button';
 import { Callout } from '@/ui/Callout';
 import { FieldNote } from '@/ui/Field';
@@ -28,13 +29,15 @@ import { Screen } from '../frame/Screen';
 export function RecipeDetail({ recipe, batch: remembered }: RecipeInUse): ReactNode {
   const { recipes } = useApp();
   const { id, steps } = recipe;
-  const [batch, setBatch] = useState(remembered);
+  // A batch shows at once, ahead of the write that remembers it, until the recipe is next edited.
+  const [chosen, setChosen] = useState<{ batch: Batch; of: Recipe } | null>(null);
+  const batch = chosen?.of === recipe ? chosen.batch : remembered;
   const toMake = scaled(contentOf(recipe), batch);
   const edit = (): void => router.push(`/recipe/${id}/edit`);
 
   async function scale(changed: Batch): Promise<void> {
-    setBatch(changed);
-    if (!(await recipes.rememberBatch(id, changed))) setBatch(batch);
+    setChosen({ batch: changed, of: recipe });
+    if (!(await recipes.rememberBatch(id, changed))) setChosen(null);
   }
 
   return (
@@ -85,17 +88,19 @@ export function RecipeDetail({ recipe, batch: remembered }: RecipeInUse): ReactN
           <BatchBlock recipe={recipe} batch={batch} onChange={scale} />
         )}
         <IngredientList recipe={toMake} />
-        {recipe.ingredients.length > 0 && <FormulaFigures recipe={toMake} />}
-        {steps.length > 0 ? (
-          <StepList recipe={recipe} />
-        ) : (
-          <Callout
-            icon="info"
-            title={t('recipe.needsStep')}
-            actions={[{ label: t('recipe.addSteps'), onPress: edit }]}
-          />
-        )}
-        <Notes text={recipe.notes} />
+        <BelowTheFold>
+          {recipe.ingredients.length > 0 && <FormulaFigures recipe={toMake} />}
+          {steps.length > 0 ? (
+            <StepList recipe={recipe} />
+          ) : (
+            <Callout
+              icon="info"
+              title={t('recipe.needsStep')}
+              actions={[{ label: t('recipe.addSteps'), onPress: edit }]}
+            />
+          )}
+          <Notes text={recipe.notes} />
+        </BelowTheFold>
       </Scroll>
     </Screen>
   );

@@ -70,6 +70,8 @@ export const editor = {
     doubts_one: '{{count}} line needs a look',
     doubts_other: '{{count}} lines need a look',
     settled: 'Look it over, then save',
+    timeJobs_one: 'Give {{count}} untimed hands-on step {{length}}',
+    timeJobs_other: 'Give {{count}} untimed hands-on steps {{length}} each',
     accept: 'Looks right',
     drop: 'Leave it out',
   },

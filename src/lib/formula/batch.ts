@@ -41,6 +41,11 @@ export function withMeasure(
   return { loaves, factor: grams / measureOf(recipe, { loaves, factor: 1 }, measure) };
 }
 
+/** A batch is a multiple of what is written, so it means something else once that has changed. */
+export function makesTheSame(a: RecipeContent, b: RecipeContent): boolean {
+  return a.loaves === b.loaves && doughWeight(a.ingredients) === doughWeight(b.ingredients);
+}
+
 export function isScaled({ factor }: Batch): boolean {
   return roundTo(factor, 6) !== 1;
 }

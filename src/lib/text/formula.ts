@@ -1,9 +1,9 @@
 /** Reads the ingredients as a whole: what may count twice, and what the list leaves out. */
 import { type DoubtReason, withDoubt } from './doubt';
 import { OUTSIDE_DOUGH, readIngredientLine } from './ingredient';
+import { namesLevain } from './lineKind';
 import type { Line } from './lines';
 import type { Entry, Outline } from './outline';
-import { namesLevain } from './shape';
 import { statedHydration } from './starter';
 import { findWeights } from './weights';
 import { type Draft, type IngredientLine, kindOf } from '../draft/draft';

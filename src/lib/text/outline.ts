@@ -1,7 +1,6 @@
 /** Sorts pasted lines into a name, ingredients, steps and notes. */
 import { hasAmount } from './ingredient';
 import { REPEATS } from './length';
-import type { Line } from './lines';
 import {
   isBareSection,
   isHeading,
@@ -10,7 +9,8 @@ import {
   roleOf,
   type Section,
   sectionNamed,
-} from './shape';
+} from './lineKind';
+import type { Line } from './lines';
 import { inFigures, mentionsTime } from './times';
 import { findWeights } from './weights';
 import { wordCount } from './words';

@@ -1,8 +1,8 @@
 /** Reads the layout that `share.ts` writes. A line that someone changed is read like any other. */
 import { exactTemperature } from './details';
 import { readIngredientLine } from './ingredient';
+import { roleOf } from './lineKind';
 import { linesOf, splitLines } from './lines';
-import { roleOf } from './shape';
 import { HEADINGS, KIND_TAG, PLACE_WORDS, TYPE_WORDS } from './share';
 import { readStepLine } from './step';
 import { asName } from './words';
