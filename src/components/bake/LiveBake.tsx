@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { currentStep } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
+import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Callout } from '@/ui/Callout';
 import { Choice } from '@/ui/Choice';
 import { Section } from '@/ui/layout';
@@ -54,15 +55,17 @@ export function LiveBake({ bake }: { bake: Bake }): ReactNode {
           value={view}
           onChange={setView}
         />
-        {view === 'steps' ? (
-          <BakeSteps bake={bake} steps={steps} />
-        ) : (
-          <>
-            <IngredientList recipe={recipe} />
-            <Notes text={recipe.notes} />
-          </>
-        )}
-        <CancelBake bakeId={bake.id} />
+        <BelowTheFold>
+          {view === 'steps' ? (
+            <BakeSteps bake={bake} steps={steps} />
+          ) : (
+            <>
+              <IngredientList recipe={recipe} />
+              <Notes text={recipe.notes} />
+            </>
+          )}
+          <CancelBake bakeId={bake.id} />
+        </BelowTheFold>
       </Scroll>
     </Screen>
   );

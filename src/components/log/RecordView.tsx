@@ -9,6 +9,7 @@ import type { Bake } from '@/lib/bake/types';
 import { writeDuration, writePercent } from '@/lib/input/write';
 import type { BakeRecord } from '@/lib/log/types';
 import { MINUTE } from '@/lib/time';
+import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Button } from '@/ui/Button';
 import { Confirm } from '@/ui/Dialog';
 import { Column, Row, Section } from '@/ui/layout';
@@ -74,10 +75,12 @@ export function RecordView({ record }: { record: BakeRecord }): ReactNode {
         <Notes text={log.notes} />
         <CompareButtons bakeId={bake.id} />
         <IngredientList recipe={bake.recipeSnapshot} />
-        <Section title={t('recipe.steps')}>
-          <Table headings={[t('record.planned'), t('record.actual')]} rows={timingRows(bake)} />
-        </Section>
-        <DeleteBake record={record} />
+        <BelowTheFold>
+          <Section title={t('recipe.steps')}>
+            <Table headings={[t('record.planned'), t('record.actual')]} rows={timingRows(bake)} />
+          </Section>
+          <DeleteBake record={record} />
+        </BelowTheFold>
       </Scroll>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { t } from '@/i18n';
 import { withClashes } from '@/lib/planning/clashes';
 import { layOut } from '@/lib/planning/plan';
+import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Callout } from '@/ui/Callout';
 import { Section } from '@/ui/layout';
 
@@ -43,7 +44,9 @@ export function Preview(props: Omit<FitOfferProps, 'warning' | 'inTheWay'>): Rea
 
       <Section title={t('schedule.plan')}>
         <DayStrips steps={steps} span={span} commitments={commitments} />
-        <Timeline steps={steps} readyAt={span.end} />
+        <BelowTheFold>
+          <Timeline steps={steps} readyAt={span.end} />
+        </BelowTheFold>
       </Section>
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
+import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Card } from '@/ui/Card';
 import { LinkRow } from '@/ui/LinkRow';
 import { Scroll } from '@/ui/Scroll';
@@ -40,9 +41,11 @@ export function SettingsList(): ReactNode {
         <ReminderSwitches />
         <ReminderCheck />
         <Units />
-        <PlusRows />
-        <BackupRows />
-        <AboutRows />
+        <BelowTheFold>
+          <PlusRows />
+          <BackupRows />
+          <AboutRows />
+        </BelowTheFold>
       </Scroll>
     </TabScreen>
   );
