@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { Icon } from './Icon';
 import type { IconName } from './icons';
-import { RowLabel, rowStyles } from './SwitchRow';
+import { RowLabel, rowStyles } from './RowLabel';
 import { Touchable } from './Touchable';
 import { useSinglePress } from './useSinglePress';
 

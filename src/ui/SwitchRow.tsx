@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { size, space } from '@/theme';
+import { size } from '@/theme';
 
 import { haptics } from './haptics';
-import { Column } from './layout';
-import { Text } from './Text';
+import { RowLabel, rowStyles } from './RowLabel';
 import { Touchable } from './Touchable';
 import { usePalette } from './usePalette';
 
@@ -44,30 +43,6 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
     </Touchable>
   );
 }
-
-export function RowLabel({ label, hint }: Pick<SwitchRowProps, 'label' | 'hint'>): ReactNode {
-  return (
-    <Column gap="none" grow>
-      <Text variant="bodyStrong">{label}</Text>
-      {hint !== undefined && (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      )}
-    </Column>
-  );
-}
-
-export const rowStyles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: size.knuckle,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-});
 
 const styles = StyleSheet.create({
   track: { width: 52, padding: 2, borderRadius: 16, borderWidth: size.outline },

@@ -11,7 +11,6 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -35,7 +34,6 @@ import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
-import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -71,7 +69,6 @@ export const ICONS = {
   droplet: Droplet,
   edit: Pencil,
   egg: Egg,
-  expand: ChevronDown,
   external: ExternalLink,
   forward: ChevronRight,
   grains: Grip,
@@ -88,7 +85,6 @@ export const ICONS = {
   more: EllipsisVertical,
   overlap: Layers,
   paste: ClipboardPaste,
-  pause: Pause,
   play: Play,
   previous: ChevronLeft,
   remove: Trash2,

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-export const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 400;
 
 /** Lets a double tap count once, and ignores taps while the first one's work is under way. */
 export function useSinglePress(onPress: () => unknown): () => void {

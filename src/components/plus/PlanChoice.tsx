@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import type { Product } from '@/services/billing';
 import { corner, size } from '@/theme';
 import { Column } from '@/ui/layout';
-import { rowStyles } from '@/ui/SwitchRow';
+import { rowStyles } from '@/ui/RowLabel';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { usePalette } from '@/ui/usePalette';

@@ -10,7 +10,8 @@ import { TEMPERATURE_UNITS } from '@/lib/input/temperature';
 import { Card } from '@/ui/Card';
 import { Choice } from '@/ui/Choice';
 import { Section } from '@/ui/layout';
-import { RowLabel, rowStyles, SwitchRow } from '@/ui/SwitchRow';
+import { RowLabel, rowStyles } from '@/ui/RowLabel';
+import { SwitchRow } from '@/ui/SwitchRow';
 
 export function TemperatureUnitChoice(): ReactNode {
   const { preferences } = useApp();

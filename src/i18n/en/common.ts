@@ -11,7 +11,6 @@ export const common = {
   keepIt: 'Keep it',
   cannotUndo: 'This can’t be undone.',
   tryAgain: 'Try again',
-  search: 'Search',
   clear: 'Clear',
   clearSearch: 'Clear search',
   noMatch: 'Nothing matches “{{search}}”',

@@ -12,7 +12,7 @@ export interface StepRef {
   position: number;
 }
 
-export const NOT_READY_MINUTES = 15;
+const NOT_READY_MINUTES = 15;
 
 function moveStart(stored: Bake, startTime: number, now: number): Bake {
   const bake = catchUp(stored, now);

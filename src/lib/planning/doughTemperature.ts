@@ -6,7 +6,7 @@ import type { RecipeContent, Step } from '../recipe/types';
 export const ESTIMATE_HOLDS_C = { min: 18, max: 27 };
 
 /** Dough rises about three times as fast for every 10 °C. */
-export function riseFactor(writtenC: number, todayC: number): number {
+function riseFactor(writtenC: number, todayC: number): number {
   const { min, max } = ESTIMATE_HOLDS_C;
   return 3 ** ((clamp(writtenC, min, max) - clamp(todayC, min, max)) / 10);
 }
