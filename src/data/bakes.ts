@@ -9,33 +9,39 @@ import { placeholders, putRows } from './rows';
 
 type BakeRow = Omit<Bake, 'recipeSnapshot' | 'steps'> & { recipeSnapshot: string };
 
-/** Stores a bake whole. It has a log exactly while it is finished. */
-export async function saveBake(sql: Sql, bake: Bake): Promise<void> {
-  const { steps, recipeSnapshot, ...fields } = bake;
-  await putRows(sql, 'bake', [{ ...fields, recipeSnapshot: JSON.stringify(recipeSnapshot) }]);
-  await putRows(
-    sql,
-    'bakeStep',
-    steps.map((step) => ({
-      ...step,
-      bakeId: bake.id,
-      notificationIds: JSON.stringify(
-        step.state === 'pending' ? cuesOfStep(bake, step).map((cue) => cue.id) : [],
-      ),
-    })),
+/** Stores bakes whole. A bake has a log exactly while it is finished. */
+export async function saveBakes(sql: Sql, bakes: Bake[]): Promise<void> {
+  const bakeRows = bakes.map(({ steps, recipeSnapshot, ...fields }) => ({
+    ...fields,
+    recipeSnapshot: JSON.stringify(recipeSnapshot),
+  }));
+  const stepRows = bakes.flatMap((bake) =>
+    bake.steps.map((step) => {
+      const cues = step.state === 'pending' ? cuesOfStep(bake, step) : [];
+      return {
+        ...step,
+        bakeId: bake.id,
+        notificationIds: JSON.stringify(cues.map(({ id }) => id)),
+      };
+    }),
   );
+  const blankLogs = bakes
+    .filter((bake) => bake.state === 'finished')
+    .map((bake) => ({
+      bakeId: bake.id,
+      recipeId: bake.recipeId,
+      finishedAt: readyTime(bake),
+      searchText: searchable(bake.recipeSnapshot.name),
+    }));
+  await putRows(sql, 'bake', bakeRows);
+  await putRows(sql, 'bakeStep', stepRows);
+  await putRows(sql, 'bakeLog', blankLogs, 'bakeId');
 
-  if (bake.state === 'finished') {
-    await sql.run(
-      `INSERT INTO bakeLog (bakeId, recipeId, finishedAt, searchText) VALUES (?, ?, ?, ?)
-       ON CONFLICT DO NOTHING`,
-      [bake.id, bake.recipeId, readyTime(bake), searchable(recipeSnapshot.name)],
-    );
-  } else {
-    await sql.run('DELETE FROM bakeLog WHERE bakeId = ?', [bake.id]);
+  for (const { id, state } of bakes) {
+    if (state !== 'finished') await sql.run('DELETE FROM bakeLog WHERE bakeId = ?', [id]);
+    // A bake that was photographed, reopened and then cancelled has no record to show them in.
+    if (state === 'cancelled') await sql.run('DELETE FROM photo WHERE bakeId = ?', [id]);
   }
-  // A bake that was photographed, reopened and then cancelled has no record to show them in.
-  if (bake.state === 'cancelled') await sql.run('DELETE FROM photo WHERE bakeId = ?', [bake.id]);
 }
 
 /** The bakes that are under way, and those that have finished and wait to be logged. */

@@ -1,4 +1,4 @@
-import { saveBake } from './bakes';
+import { saveBakes } from './bakes';
 import { createDatabase } from './database';
 import { countRecipes, saveRecipe } from './recipes';
 import { FakeDisk } from '../../test/fakes/FakeDisk';
@@ -36,7 +36,7 @@ it('refuses a bake of a recipe that is not there', async () => {
   const database = createDatabase(new FakeDisk().connect);
   const orphan = runningBake({ startedAt: '09:00', minutes: [30] });
 
-  await expect(database.write((sql) => saveBake(sql, orphan))).rejects.toMatchObject({
+  await expect(database.write((sql) => saveBakes(sql, [orphan]))).rejects.toMatchObject({
     code: 'SQLITE_CONSTRAINT_FOREIGNKEY',
   });
 });

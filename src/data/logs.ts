@@ -41,14 +41,21 @@ export async function findRecord(sql: Sql, bakeId: string): Promise<BakeRecord |
   return stored?.log ? { ...stored, log: stored.log } : null;
 }
 
-/** Fills in the log that a bake got when it finished. */
-export function saveLog(sql: Sql, bake: Bake, log: Omit<BakeLog, 'finishedAt'>): Promise<void> {
-  const { rating, tags, notes, isWaiting } = log;
-  const searchText = searchable([bake.recipeSnapshot.name, notes, ...tags].join(' ').trim());
+/** Fills in the logs that bakes got when they finished. */
+export function saveLogs(
+  sql: Sql,
+  entries: { bake: Bake; log: Omit<BakeLog, 'finishedAt'> }[],
+): Promise<void> {
+  const rows = entries.map(({ bake, log }) => ({
+    ...log,
+    bakeId: bake.id,
+    searchText: searchable([bake.recipeSnapshot.name, log.notes, ...log.tags].join(' ').trim()),
+  }));
   return sql.run(
-    `UPDATE bakeLog SET rating = ?, tags = ?, notes = ?, isWaiting = ?, searchText = ?
-     WHERE bakeId = ?`,
-    [rating, JSON.stringify(tags), notes, Number(isWaiting), searchText, bake.id],
+    `UPDATE bakeLog SET rating = value ->> 'rating', tags = value -> 'tags', notes = value ->> 'notes',
+       isWaiting = value ->> 'isWaiting', searchText = value ->> 'searchText'
+     FROM json_each(?) WHERE bakeId = value ->> 'bakeId'`,
+    [JSON.stringify(rows)],
   );
 }
 

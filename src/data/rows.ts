@@ -13,19 +13,23 @@ export function placeholders(values: unknown[]): string {
   return values.map(() => '?').join(', ');
 }
 
-/** Inserts rows that have the same columns, updating any whose `id` is already there. */
-export async function putRows(sql: Sql, table: string, rows: Row[]): Promise<void> {
+/**
+ * Inserts rows that have the same columns, updating any whose key is already there. They are bound
+ * as one JSON value, which costs a phone far less than binding each cell.
+ */
+export async function putRows(sql: Sql, table: string, rows: Row[], key = 'id'): Promise<void> {
   const [first] = rows;
   if (!first) return;
   const columns = Object.keys(first);
   const updates = columns
-    .filter((name) => name !== 'id')
+    .filter((name) => name !== key)
     .map((name) => `${name} = excluded.${name}`);
+  // SQLite needs a WHERE here, or it reads ON as part of a join.
   await sql.run(
     `INSERT INTO ${table} (${columns.join(', ')})
-     VALUES ${rows.map(() => `(${placeholders(columns)})`).join(', ')}
-     ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`,
-    rows.flatMap((row) => columns.map((name) => row[name] ?? null)),
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE TRUE
+     ON CONFLICT (${key}) DO UPDATE SET ${updates.join(', ')}`,
+    [JSON.stringify(rows.map((row) => columns.map((name) => row[name])))],
   );
 }
 

@@ -7,7 +7,7 @@ import {
   type HistoryFilter,
   listHistory,
   type Rivals,
-  saveLog,
+  saveLogs,
   stopWaiting,
 } from '@/data/logs';
 import type { Bake } from '@/lib/bake/types';
@@ -43,7 +43,9 @@ interface Needs {
 }
 
 async function settle(sql: Sql, bake: Bake, verdict: Verdict): Promise<void> {
-  await saveLog(sql, bake, { ...verdict, notes: verdict.notes.trim(), isWaiting: false });
+  await saveLogs(sql, [
+    { bake, log: { ...verdict, notes: verdict.notes.trim(), isWaiting: false } },
+  ]);
   await deleteDraft(sql, bake.id);
 }
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
-import { listOpenBakes, saveBake } from '@/data/bakes';
+import { listOpenBakes, saveBakes } from '@/data/bakes';
 import type { Work } from '@/data/database';
 import { catchUp, isBehind } from '@/lib/bake/catchUp';
 import { type BakeOrder, createBake } from '@/lib/bake/create';
@@ -40,9 +40,7 @@ export function createOpenBakes(storage: Storage, ticker: Ticker, newId: () => s
   }
 
   async function commit(changed: Bake[]): Promise<boolean> {
-    const saved = await storage.save(async (sql) => {
-      for (const bake of changed) await saveBake(sql, bake);
-    });
+    const saved = await storage.save((sql) => saveBakes(sql, changed));
     if (saved) publish(changed);
     return saved;
   }

@@ -3,8 +3,8 @@ import { filesOf, photoFileName } from '@/lib/log/photos';
 import type { PhotoFolder } from '@/services/photos';
 import type { Sql } from '@/services/sql';
 
-import { saveBake } from '../bakes';
-import { listBlankLogIds, saveLog } from '../logs';
+import { saveBakes } from '../bakes';
+import { listBlankLogIds, saveLogs } from '../logs';
 import { savePhotos } from '../photos';
 import { saveRecipe } from '../recipes';
 import { listIds } from '../rows';
@@ -57,14 +57,22 @@ export async function restoreRecords(sql: Sql, backup: Backup, newId: () => stri
   const verdictIds = await missingVerdictIds(sql, backup);
   const photoIds = await missingIds(sql, backup, 'photo');
   for (const name of archive.namesIn('bakes')) {
-    for (const { bake, log, photos } of await archive.readJson(name, bakesSchema)) {
-      if (bakeIds.has(bake.id)) await saveBake(sql, bake);
-      if (log && (bakeIds.has(bake.id) || verdictIds.has(bake.id))) await saveLog(sql, bake, log);
+    const batch = await archive.readJson(name, bakesSchema);
+    await saveBakes(
+      sql,
+      batch.map(({ bake }) => bake).filter(({ id }) => bakeIds.has(id)),
+    );
+    await saveLogs(
+      sql,
+      batch.flatMap(({ bake, log }) =>
+        log && (bakeIds.has(bake.id) || verdictIds.has(bake.id)) ? { bake, log } : [],
+      ),
+    );
+    for (const { bake, photos } of batch)
       await savePhotos(
         sql,
         bake.id,
         photos.filter(({ id }) => photoIds.has(id)),
       );
-    }
   }
 }
