@@ -7,6 +7,7 @@ import {
   openApp,
   openRecipe,
   openRunningBake,
+  openTab,
   phone,
   pickTime,
   screen,
@@ -43,7 +44,7 @@ it('check 1: a first recipe appears in the list with its hydration', async () =>
 
 it('check 2: the calculator in reverse asks for 750 g of water', async () => {
   await openApp();
-  await tap('Calculator', 'tab');
+  await openTab('Calculator');
 
   await choose('Water');
   type('Flour', '1000');

@@ -14,10 +14,12 @@ export interface ChipProps {
   'aria-label'?: string;
   role: 'radio' | 'checkbox';
   checked: boolean;
+  /** Takes only the width it needs. Otherwise chips share their row's. */
+  snug?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, checked, onPress, ...rest }: ChipProps): ReactNode {
+export function Chip({ label, checked, snug, onPress, ...rest }: ChipProps): ReactNode {
   const palette = usePalette();
   const colors = checked
     ? { backgroundColor: palette.honey, borderColor: palette.outline }
@@ -29,7 +31,7 @@ export function Chip({ label, checked, onPress, ...rest }: ChipProps): ReactNode
         haptics.select();
         onPress();
       }}
-      style={[styles.chip, colors]}
+      style={[styles.chip, !snug && styles.sharing, colors]}
       {...rest}
     >
       <Text variant="smallStrong" color={checked ? 'ink' : 'muted'} centered>
@@ -39,7 +41,7 @@ export function Chip({ label, checked, onPress, ...rest }: ChipProps): ReactNode
   );
 }
 
-export interface ChoiceProps<Value> {
+export interface ChoiceProps<Value> extends Pick<ChipProps, 'snug'> {
   label: string;
   options: readonly Value[];
   labelOf: (option: Value) => string;
@@ -55,6 +57,7 @@ export function Choice<Value extends string | number>(props: ChoiceProps<Value>)
         <Chip
           key={option}
           role="radio"
+          snug={props.snug}
           label={props.labelOf(option)}
           checked={option === props.value}
           onPress={() => props.onChange(option)}
@@ -65,8 +68,8 @@ export function Choice<Value extends string | number>(props: ChoiceProps<Value>)
 }
 
 const styles = StyleSheet.create({
+  sharing: { flexGrow: 1 },
   chip: {
-    flexGrow: 1,
     minWidth: size.target,
     minHeight: size.target,
     justifyContent: 'center',

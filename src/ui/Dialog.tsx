@@ -35,7 +35,7 @@ export function Dialog(props: DialogProps): ReactNode {
         contentContainerStyle={styles.place}
       >
         <Card flush role="dialog" aria-label={title} style={styles.card}>
-          <Scroll style={styles.content}>
+          <Scroll inDialog>
             <Text role="heading" variant="cardTitle">
               {title}
             </Text>
@@ -67,5 +67,4 @@ export function Confirm({ confirmLabel, onConfirm, ...dialog }: ConfirmProps): R
 const styles = StyleSheet.create({
   place: { flexShrink: 1, margin: space.md, boxShadow: 'none' },
   card: { flexShrink: 1 },
-  content: { padding: space.lg, gap: space.md },
 });

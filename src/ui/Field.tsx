@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
   },
   amount: { fontFamily: fonts.number },
   compact: { minHeight: size.target, paddingHorizontal: 6, fontSize: 15 },
-  multiline: { minHeight: 88, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, maxHeight: 180, paddingVertical: space.md, textAlignVertical: 'top' },
   shared: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -48,6 +48,6 @@ export function Sticker(props: StickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  face: { flexGrow: 1, borderWidth: size.outline },
+  face: { borderWidth: size.outline },
   sunk: { transform: [{ translateX: DEPTH }, { translateY: DEPTH }] },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, size, space } from '@/theme';
@@ -9,6 +9,12 @@ import type { IconName } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { usePalette } from './usePalette';
+
+/** VoiceOver knows no "tab" role: to it, a tab is a button in a tab bar. */
+const ROLES: Record<'bar' | 'tab', Pick<ViewProps, 'role' | 'accessibilityRole'>> = Platform.OS ===
+'ios'
+  ? { bar: { accessibilityRole: 'tabbar' }, tab: { role: 'button' } }
+  : { bar: { role: 'tablist' }, tab: { role: 'tab' } };
 
 export interface Tab {
   label: string;
@@ -21,11 +27,11 @@ export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
   const palette = usePalette();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm);
   return (
-    <View role="tablist" style={[styles.bar, { backgroundColor: palette.bar, paddingBottom }]}>
+    <View {...ROLES.bar} style={[styles.bar, { backgroundColor: palette.bar, paddingBottom }]}>
       {tabs.map(({ label, icon, isSelected, onPress }) => (
         <Touchable
           key={label}
-          role="tab"
+          {...ROLES.tab}
           aria-selected={isSelected}
           onPress={onPress}
           style={styles.tab}
@@ -33,7 +39,7 @@ export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
           <View style={[styles.pill, { backgroundColor: palette[isSelected ? 'honey' : 'bar'] }]}>
             <Icon name={icon} size={20} color={isSelected ? 'ink' : 'onBar'} />
           </View>
-          <Text variant="tiny" color={isSelected ? 'honey' : 'onBar'}>
+          <Text centered variant="tiny" color={isSelected ? 'honey' : 'onBar'}>
             {label}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { type TextInput, View, type ViewStyle } from 'react-native';
 
 /** Room under the field for its hint or error. */
 const CLEARANCE = 48;
@@ -9,7 +9,7 @@ export const FieldInUseContext = createContext<(field: TextInput | null) => void
 
 export interface FieldInView {
   /** Wraps the scrolling view. */
-  framed(scroller: ReactNode): ReactNode;
+  framed(style: ViewStyle, scroller: ReactNode): ReactNode;
   /** To be called as the content scrolls. */
   trackOffset(offset: number): void;
   /** To be called when the content grows, as it does when a note takes another line. */
@@ -29,7 +29,9 @@ export function useFieldInView(scrollTo: (offset: number) => void): FieldInView 
     field.current?.measureInWindow((_left, fieldTop, _width, fieldHeight) => {
       frame.current?.measureInWindow((_frameLeft, frameTop, _frameWidth, frameHeight) => {
         const hidden = fieldTop + fieldHeight + CLEARANCE - (frameTop + frameHeight);
-        if (hidden > 0) scrollTo(offset.current + hidden);
+        // A field that is taller than the room keeps its top in view.
+        const distance = Math.min(hidden, fieldTop - frameTop);
+        if (distance > 0) scrollTo(offset.current + distance);
       });
     });
   }, [scrollTo]);
@@ -43,8 +45,8 @@ export function useFieldInView(scrollTo: (offset: number) => void): FieldInView 
   );
 
   return {
-    framed: (scroller) => (
-      <View ref={frame} collapsable={false} onLayout={reveal} style={styles.frame}>
+    framed: (style, scroller) => (
+      <View ref={frame} collapsable={false} onLayout={reveal} style={style}>
         <FieldInUseContext value={setField}>{scroller}</FieldInUseContext>
       </View>
     ),
@@ -54,7 +56,3 @@ export function useFieldInView(scrollTo: (offset: number) => void): FieldInView 
     reveal,
   };
 }
-
-const styles = StyleSheet.create({
-  frame: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,6 +1,6 @@
 import { FakePhone } from '../fakes/FakePhone';
 import { idSource } from '../support/builders';
-import { button, openApp, phone, screen, tap } from '../support/screens';
+import { button, openApp, openTab, phone, screen, tap } from '../support/screens';
 
 it('says what a backup holds before restoring it', async () => {
   const old = Object.assign(new FakePhone(), { newId: idSource('old') });
@@ -12,7 +12,7 @@ it('says what a backup holds before restoring it', async () => {
   expect(screen.getByText('It holds 1 recipe, 1 bake and 2 photos.')).toBeOnTheScreen();
   expect(phone.disk.rows('SELECT * FROM recipe')).toEqual([]);
   await tap('Restore');
-  await tap('Recipes', 'tab');
+  await openTab('Recipes');
 
   expect(button(/Country loaf/)).toBeVisible();
 });

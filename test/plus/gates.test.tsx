@@ -6,6 +6,7 @@ import {
   heading,
   meanwhile,
   openApp,
+  openTab,
   phone,
   screen,
   tap,
@@ -114,7 +115,7 @@ it('restores a whole backup for a free baker', async () => {
 
   await tap('Restore a backup');
   await tap('Restore');
-  await tap('Recipes', 'tab');
+  await openTab('Recipes');
 
   expect(screen.getByText('5 recipes')).toBeVisible();
 });
@@ -148,7 +149,7 @@ describe('when the subscription lapses in the middle of two bakes', () => {
   });
 
   it('both run on, with their notices', async () => {
-    await tap('Active bakes', 'tab');
+    await openTab('Active bakes');
 
     await wait(30);
 

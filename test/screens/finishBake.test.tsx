@@ -7,6 +7,7 @@ import {
   heading,
   meanwhile,
   openApp,
+  openTab,
   phone,
   screen,
   tap,
@@ -125,7 +126,7 @@ it('forgets a draft that the baker discards', async () => {
   await tap('Close');
   await tap('Discard');
 
-  await tap('Active bakes', 'tab');
+  await openTab('Active bakes');
   await tap('Log it');
 
   expect(heading('Finish bake')).toBeVisible();

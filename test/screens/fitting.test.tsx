@@ -9,6 +9,7 @@ import {
   openApp,
   openRecipe,
   openRunningBake,
+  openTab,
   phone,
   pickTime,
   screen,
@@ -170,7 +171,7 @@ describe('busy hours', () => {
     await tap('Busy hours');
     await changeHours();
     await tap('Back');
-    await tap('Recipes', 'tab');
+    await openTab('Recipes');
     await tap(/Country loaf/);
     await tap('Schedule bake');
     await choose('Now');

@@ -6,6 +6,7 @@ import {
   forceQuit,
   heading,
   openApp,
+  openTab,
   phone,
   screen,
   tap,
@@ -16,7 +17,7 @@ async function editInOunces() {
   await phone.addRecipe();
   await openApp('/settings');
   await choose('oz');
-  await tap('Recipes', 'tab');
+  await openTab('Recipes');
   await tap(/Country loaf/);
   expect(screen.getByText('17.6 oz')).toBeVisible();
   await tap('Edit');

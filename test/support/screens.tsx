@@ -81,6 +81,7 @@ export async function tap(name, role = 'button') {
   await settle();
 }
 
+export const openTab = (name) => tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 export const choose = (name) => tap(name, 'radio');
 
 export function type(label, text) {

@@ -2,7 +2,6 @@ import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-rou
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { LiveBake } from '@/components/bake/LiveBake';
-import { Gone } from '@/components/frame/Gone';
 import { useOpenBake } from '@/hooks/useOpenBakes';
 
 export default function BakeRoute(): ReactNode {
@@ -10,7 +9,7 @@ export default function BakeRoute(): ReactNode {
   const bake = useOpenBake(id);
   const [wasOpen] = useState(bake !== undefined);
 
-  if (!bake) return wasOpen ? <BackToActiveBakes /> : <Gone />;
+  if (!bake) return wasOpen ? <BackToActiveBakes /> : <Redirect href={`/bake/${id}/record`} />;
   if (bake.state === 'finished') return <Redirect href={`/bake/${id}/finish`} />;
   return <LiveBake bake={bake} />;
 }

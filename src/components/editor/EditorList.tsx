@@ -50,6 +50,7 @@ export function EditorList({ ref, head, children }: EditorListProps): ReactNode 
   }));
 
   return framed(
+    styles.list,
     <DraggableFlatList
       ref={list}
       aria-label={t('editor.form')}

@@ -109,5 +109,5 @@ function DoubtCount(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  box: { height: 260 },
+  box: { height: 180 },
 });

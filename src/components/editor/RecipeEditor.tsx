@@ -69,7 +69,9 @@ export function RecipeEditor({
     if (!id) return;
     haptics.success();
     guard.current?.release();
-    router.dismissTo(`/recipe/${id}`);
+    // A duplicate opens over its original, whose screen `dismissTo` would take over.
+    if (original) router.dismissTo(`/recipe/${id}`);
+    else router.replace(`/recipe/${id}`);
   }
 
   function leaveDeleted(): void {

@@ -29,7 +29,8 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
       renderItem={({ item }) => renderItem(item)}
       ListEmptyComponent={empty}
       onEndReached={pages.readMore}
-      initialNumToRender={5}
+      initialNumToRender={4}
+maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
@@ -18,9 +18,9 @@ export interface TabScreenProps {
 }
 
 export function TabScreen({ status, title, action, children }: TabScreenProps): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <AboveKeyboard>
+    <AboveKeyboard coverable={bottom + size.button}>
       <Row style={[styles.header, { marginTop: top }]}>
         <Column gap="none" grow>
           <Text variant="overline" color="muted">

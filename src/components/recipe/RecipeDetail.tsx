@@ -88,8 +88,8 @@ export function RecipeDetail({ recipe, batch: remembered }: RecipeInUse): ReactN
           <BatchBlock recipe={recipe} batch={batch} onChange={scale} />
         )}
         <IngredientList recipe={toMake} />
+        {recipe.ingredients.length > 0 && <FormulaFigures recipe={toMake} />}
         <BelowTheFold>
-          {recipe.ingredients.length > 0 && <FormulaFigures recipe={toMake} />}
           {steps.length > 0 ? (
             <StepList recipe={recipe} />
           ) : (

@@ -75,7 +75,8 @@ export function Scheduler(props: SchedulerProps): ReactNode {
     const bakeId = await props.onConfirm({ ...anchor, recipeId, recipeSnapshot, doughTempC });
     if (!bakeId) return;
     haptics.success();
-    router.dismissTo(`/bake/${bakeId}`);
+    if (replanning) router.dismissTo(`/bake/${bakeId}`);
+    else router.replace(`/bake/${bakeId}`);
     await notices.askPermission();
   }
 

@@ -18,6 +18,7 @@ export function TemperatureUnitChoice(): ReactNode {
   return (
     <Choice
       label={t('settings.temperatures')}
+      snug
       options={TEMPERATURE_UNITS}
       labelOf={(unit) => `°${unit}`}
       value={useSettings().temperatureUnit}
@@ -36,6 +37,7 @@ export function Units(): ReactNode {
           <RowLabel label={t('settings.weights')} />
           <Choice
             label={t('settings.weights')}
+            snug
             options={['g', 'oz'] as const}
             labelOf={String}
             value={settings.units}
