@@ -5,6 +5,7 @@ import { connect } from '@/services/device/sql';
 import { createApp } from '@/state/app';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 
 import { FakeNotifier } from '../../test/fakes/FakeNotifier';
 import { BillingControls } from '../BillingControls';
@@ -17,6 +18,9 @@ import { dials } from './dials';
 import { browserDocuments } from './documents';
 import { NoticeControls } from './NoticeControls';
 import { browserPhotoFolder, browserPhotoPicker, loadPhotoFolder } from './photos';
+
+// A browser has no text size setting, so the tests of large text set one.
+Dimensions.get('window').fontScale = dials.getState().fontScale;
 
 const clock = { ...deviceClock, now: (): number => Date.now() + dials.getState().clockAheadMs };
 const notifier = new FakeNotifier(clock.now);

@@ -64,13 +64,17 @@ for (const { width, height, colorScheme, textScale } of PHONES) {
     await page.emulateMedia({ colorScheme });
     const faults = [];
 
-    await tour(page, async (screen) => {
-      await page.mouse.move(0, 0);
-      await page.waitForTimeout(600);
-      await page.evaluate(enlargeText, textScale);
-      faults.push(...(await page.evaluate(findFaults)).map((fault) => `${screen}: ${fault}`));
-      await page.screenshot({ path: info.outputPath(`${screen}.png`), animations: 'disabled' });
-    });
+    await tour(
+      page,
+      async (screen) => {
+        await page.mouse.move(0, 0);
+        await page.waitForTimeout(600);
+        await page.evaluate(enlargeText, textScale);
+        faults.push(...(await page.evaluate(findFaults)).map((fault) => `${screen}: ${fault}`));
+        await page.screenshot({ path: info.outputPath(`${screen}.png`), animations: 'disabled' });
+      },
+      textScale,
+    );
 
     expect(faults).toEqual([]);
   });

@@ -18,7 +18,7 @@ function crumbPhoto(openness) {
   return { name: 'crumb.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(svg) };
 }
 
-export async function tour(page, stop) {
+export async function tour(page, stop, fontScale = 1) {
   const tap = (name) => button(page, name).first().click();
   const choose = (name, role = 'radio') => page.getByRole(role, { name, exact: true }).click();
 
@@ -33,10 +33,10 @@ export async function tour(page, stop) {
 
   // The dev panel's clock starts on a Friday morning.
   await page.addInitScript(
-    (clockAheadMs) => {
-      localStorage['loafclock-dials'] ??= JSON.stringify({ state: { clockAheadMs } });
+    (state) => {
+      localStorage['loafclock-dials'] ??= JSON.stringify({ state });
     },
-    Date.parse('2027-02-05T09:00Z') - Date.now(),
+    { fontScale, clockAheadMs: Date.parse('2027-02-05T09:00Z') - Date.now() },
   );
   await page.goto('/');
   await button(page, 'New recipe').waitFor({ timeout: 120_000 });

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   badge: { width: 52, alignItems: 'center', justifyContent: 'center', borderRadius: corner.field },
   more: {
     width: size.target,
-    marginRight: -space.xs,
+
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.field,

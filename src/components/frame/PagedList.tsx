@@ -30,7 +30,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
       ListEmptyComponent={empty}
       onEndReached={pages.readMore}
       initialNumToRender={4}
-maxToRenderPerBatch={4}
+      maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, size, space } from '@/theme';
 import { Icon } from '@/ui/Icon';
@@ -30,6 +30,7 @@ export function RailRow(props: RailRowProps): ReactNode {
   const { dot, time, title, isDone, isStrong, wash, flag, trailing, details } = props;
   const palette = usePalette();
   const [isOpen, setOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const color = isDone ? 'muted' : 'text';
 
   const face = (
@@ -51,11 +52,11 @@ export function RailRow(props: RailRowProps): ReactNode {
             {time}
           </Text>
         )}
-        <Column gap="none" align="flex-start" style={styles.title}>
+        <Column gap="none" style={[styles.title, { flexBasis: TITLE_ROOM * fontScale }]}>
           <Text variant={isStrong ? 'smallStrong' : 'small'} color={color}>
             {title}
           </Text>
-          {flag}
+          {flag && <Row>{flag}</Row>}
         </Column>
         {trailing}
       </Row>
@@ -88,11 +89,13 @@ export function RailRow(props: RailRowProps): ReactNode {
 }
 
 const DOT = 20;
+/** With less room than this for its title, as with large text, a row wraps. */
+const TITLE_ROOM = 64;
 
 const styles = StyleSheet.create({
   face: { minHeight: size.target, paddingHorizontal: space.md, paddingVertical: space.xs },
   words: { rowGap: 0 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  title: { flexGrow: 1, flexShrink: 1 },
   rail: { position: 'absolute', top: 0, bottom: 0, left: space.md + DOT / 2 - 1, width: 2 },
   dot: {
     width: DOT,
