@@ -64,6 +64,12 @@ export function Confirm({ confirmLabel, onConfirm, ...dialog }: ConfirmProps): R
   return <Dialog {...dialog} action={<Button label={confirmLabel} onPress={confirm} />} />;
 }
 
+export function ConfirmDelete(
+  props: Omit<ConfirmProps, 'confirmLabel' | 'dismissLabel'>,
+): ReactNode {
+  return <Confirm {...props} confirmLabel={t('common.delete')} dismissLabel={t('common.keepIt')} />;
+}
+
 const styles = StyleSheet.create({
   place: { flexShrink: 1, margin: space.md, boxShadow: 'none' },
   card: { flexShrink: 1 },

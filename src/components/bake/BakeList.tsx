@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { bySoonestDue, isActive } from '@/lib/bake/progress';
 import { readyTime } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
-import { Button, IconButton } from '@/ui/Button';
+import { Button, IconButton, SmallButton } from '@/ui/Button';
 import { Card, ListCard } from '@/ui/Card';
 import { Choice } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
@@ -117,13 +117,7 @@ function ReadyToLog({ bake }: { bake: Bake }): ReactNode {
         </Text>
       </Column>
       <Row wrap>
-        <Button
-          grow
-          look="quiet"
-          height="target"
-          label={t('bakes.dismiss')}
-          onPress={() => log.dismiss(bake.id)}
-        />
+        <SmallButton label={t('bakes.dismiss')} onPress={() => log.dismiss(bake.id)} />
         <Button
           grow
           height="target"

@@ -2,11 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useBakeRule } from '@/hooks/useBakeRule';
 import { useFormat } from '@/hooks/useFormat';
-import { useTime } from '@/hooks/useTime';
+import { useMinute } from '@/hooks/useTime';
 import { t } from '@/i18n';
 import { reopenedEnd, reopenStep } from '@/lib/bake/actions';
 import type { Bake, BakeStep } from '@/lib/bake/types';
-import { floorTo, MINUTE } from '@/lib/time';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 
@@ -42,7 +41,7 @@ function EndedSteps({
 }: NotReadyProps & { onDismiss: () => void }): ReactNode {
   const apply = useBakeRule(bake.id);
   const format = useFormat();
-  const minute = useTime((now) => floorTo(now, MINUTE));
+  const minute = useMinute();
   const [shown, setShown] = useState(NEAREST_STEPS);
   const ended = bake.steps.filter((step) => step.state === 'done').reverse();
 

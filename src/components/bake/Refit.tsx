@@ -3,13 +3,13 @@ import { type ReactNode, useMemo } from 'react';
 import { useBakeRule } from '@/hooks/useBakeRule';
 import { useFormat } from '@/hooks/useFormat';
 import { useSettings } from '@/hooks/useSettings';
-import { useTime } from '@/hooks/useTime';
+import { useMinute } from '@/hooks/useTime';
 import { t } from '@/i18n';
 import { setRestLengths } from '@/lib/bake/actions';
 import { readyTime } from '@/lib/bake/steps';
 import type { Bake } from '@/lib/bake/types';
 import { refit } from '@/lib/planning/refit';
-import { floorTo, MINUTE } from '@/lib/time';
+import { MINUTE } from '@/lib/time';
 import { Callout, type CalloutProps } from '@/ui/Callout';
 
 import { changeWords } from '../schedule/fitWords';
@@ -24,7 +24,7 @@ export function Refit({ bake, warning }: RefitProps): ReactNode {
   const apply = useBakeRule(bake.id);
   const { timeZone, dayAndClock } = useFormat();
   const { sleep, away } = useSettings();
-  const minute = useTime((now) => floorTo(now, MINUTE));
+  const minute = useMinute();
   // Worked out for the end of this minute, so that it still holds when the baker taps.
   const changes = useMemo(
     () => refit(bake, { now: minute + MINUTE, busyHours: [sleep, ...away], timeZone }),

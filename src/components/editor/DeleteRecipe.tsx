@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { isActive } from '@/lib/bake/progress';
 import type { Recipe } from '@/lib/recipe/types';
 import { Button } from '@/ui/Button';
-import { Confirm } from '@/ui/Dialog';
+import { ConfirmDelete } from '@/ui/Dialog';
 
 export interface DeleteRecipeProps {
   recipe: Recipe;
@@ -46,11 +46,9 @@ export function DeleteRecipe({ recipe, onDeleted }: DeleteRecipeProps): ReactNod
         onPress={() => setAsking(true)}
       />
       {isAsking && lost && (
-        <Confirm
+        <ConfirmDelete
           title={t('editor.delete.title', { name: recipe.name })}
           body={warningOf(lost, isBaking)}
-          confirmLabel={t('common.delete')}
-          dismissLabel={t('common.keepIt')}
           onConfirm={remove}
           onDismiss={() => setAsking(false)}
         />

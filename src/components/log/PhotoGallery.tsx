@@ -8,7 +8,7 @@ import type { BakeRecord } from '@/lib/log/types';
 import { clamp } from '@/lib/numbers';
 import type { Size } from '@/services/photos';
 import { IconButton } from '@/ui/Button';
-import { Confirm } from '@/ui/Dialog';
+import { ConfirmDelete } from '@/ui/Dialog';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
@@ -86,11 +86,9 @@ export function PhotoGallery({ record, start }: { record: BakeRecord; start: num
         />
       </View>
       {isAsking && (
-        <Confirm
+        <ConfirmDelete
           title={t('record.deletePhoto.title')}
           body={t('common.cannotUndo')}
-          confirmLabel={t('common.delete')}
-          dismissLabel={t('common.keepIt')}
           onConfirm={() => remove(photo.id)}
           onDismiss={() => setAsking(false)}
         />

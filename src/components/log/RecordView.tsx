@@ -11,7 +11,7 @@ import type { BakeRecord } from '@/lib/log/types';
 import { MINUTE } from '@/lib/time';
 import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Button } from '@/ui/Button';
-import { Confirm } from '@/ui/Dialog';
+import { ConfirmDelete } from '@/ui/Dialog';
 import { Column, Row, Section } from '@/ui/layout';
 import { Scroll } from '@/ui/Scroll';
 import { Stars } from '@/ui/Stars';
@@ -115,15 +115,13 @@ function DeleteBake({ record: { bake, photos } }: { record: BakeRecord }): React
         onPress={() => setAsking(true)}
       />
       {isAsking && (
-        <Confirm
+        <ConfirmDelete
           title={t('record.delete.title')}
           body={
             photos.length > 0
               ? t('record.delete.withPhotos', { count: photos.length })
               : t('common.cannotUndo')
           }
-          confirmLabel={t('common.delete')}
-          dismissLabel={t('common.keepIt')}
           onConfirm={remove}
           onDismiss={() => setAsking(false)}
         />

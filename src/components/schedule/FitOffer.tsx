@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import { useFormat } from '@/hooks/useFormat';
-import { useTime } from '@/hooks/useTime';
+import { useMinute } from '@/hooks/useTime';
 import { t } from '@/i18n';
 import { writeLeeway } from '@/lib/input/write';
 import type { Commitments } from '@/lib/planning/clashes';
@@ -10,7 +10,6 @@ import { restToLoosen, withUsualLeeway } from '@/lib/planning/leeway';
 import { offerFits } from '@/lib/planning/offer';
 import { lengthChanges } from '@/lib/planning/refit';
 import type { Step } from '@/lib/recipe/types';
-import { floorTo, MINUTE } from '@/lib/time';
 import { Callout, type CalloutAction, type CalloutProps } from '@/ui/Callout';
 
 import { changeWords } from './fitWords';
@@ -37,7 +36,7 @@ export function FitOffer({
 }: FitOfferProps): ReactNode {
   const format = useFormat();
   const { mode, anchorTime } = plan.anchor;
-  const minute = useTime((now) => floorTo(now, MINUTE));
+  const minute = useMinute();
   const { onTime, earlier, later, clearsAll } = useMemo(
     () => offerFits(written, { mode, anchorTime }, minute, commitments),
     [written, mode, anchorTime, minute, commitments],

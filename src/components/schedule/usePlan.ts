@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useTime } from '@/hooks/useTime';
+import { useMinute } from '@/hooks/useTime';
 import { sum } from '@/lib/numbers';
 import type { Fit } from '@/lib/planning/fit';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@/lib/planning/plan';
 import { type LengthChange, lengthChanges, withFit } from '@/lib/planning/refit';
 import type { Step } from '@/lib/recipe/types';
-import { floorTo, type Interval, MINUTE } from '@/lib/time';
+import { type Interval, MINUTE } from '@/lib/time';
 
 /** A time of null means "as soon as possible", and moves with the clock. */
 interface Choice {
@@ -47,7 +47,7 @@ export function anchorTimeOf({ startTime, durationsMin }: Fit, mode: PlanMode): 
 }
 
 export function usePlan(written: Step[], open: (now: number) => Anchor): Plan {
-  const minute = useTime((now) => floorTo(now, MINUTE));
+  const minute = useMinute();
   const [choice, setChoice] = useState((): Choice => {
     const { mode, anchorTime } = open(minute);
     return {

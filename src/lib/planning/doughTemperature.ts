@@ -1,5 +1,5 @@
 import { clamp } from '../numbers';
-import { LIMITS } from '../recipe/limits';
+import { allowedLength } from '../recipe/limits';
 import type { RecipeContent, Step } from '../recipe/types';
 
 /** The estimate holds between these. Outside them the nearer one is used. */
@@ -14,8 +14,7 @@ function riseFactor(writtenC: number, todayC: number): number {
 /** The recipe rewritten for another temperature, so that the same one won't scale it again. */
 export function atTemperature(recipe: RecipeContent, todayC: number): RecipeContent {
   const factor = riseFactor(recipe.writtenForC, todayC);
-  const { min, max } = LIMITS.stepMinutes;
-  const scale = (minutes: number): number => clamp(Math.round(minutes * factor), min, max);
+  const scale = (minutes: number): number => allowedLength(Math.round(minutes * factor));
 
   function scaledRise({ durationMin, shortestMin, longestMin, ...step }: Step): Step {
     return {

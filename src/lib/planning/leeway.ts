@@ -1,24 +1,17 @@
-import { clamp } from '../numbers';
 import { canFlex } from './fit';
-import { LIMITS } from '../recipe/limits';
-import { FRIDGE_LEEWAY } from '../recipe/recipe';
+import { allowedLength } from '../recipe/limits';
+import { FRIDGE_LEEWAY, widenedTo } from '../recipe/recipe';
 import type { Leeway, RestPlace, Step } from '../recipe/types';
 
 const SHARE_EITHER_WAY = 0.25;
 
 /** 8–24 h in the fridge, or else a quarter either way. It always takes in the rest's own length. */
 export function usualLeeway(durationMin: number, place?: RestPlace): Leeway {
-  if (place === 'fridge') {
-    return {
-      shortestMin: Math.min(FRIDGE_LEEWAY.shortestMin, durationMin),
-      longestMin: Math.max(FRIDGE_LEEWAY.longestMin, durationMin),
-    };
-  }
-  const { min, max } = LIMITS.stepMinutes;
+  if (place === 'fridge') return widenedTo(FRIDGE_LEEWAY, durationMin);
   const slack = 5 * Math.round((durationMin * SHARE_EITHER_WAY) / 5);
   return {
-    shortestMin: clamp(durationMin - slack, min, max),
-    longestMin: clamp(durationMin + slack, min, max),
+    shortestMin: allowedLength(durationMin - slack),
+    longestMin: allowedLength(durationMin + slack),
   };
 }
 

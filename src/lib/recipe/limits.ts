@@ -1,3 +1,5 @@
+import { clamp } from '../numbers';
+
 export const LIMITS = {
   nameLength: 60,
   notesLength: 5_000,
@@ -17,4 +19,9 @@ export interface Bounds {
 
 export function isWithin(value: number, bounds: Bounds): boolean {
   return value >= bounds.min && value <= bounds.max;
+}
+
+/** The nearest length that a step can have. */
+export function allowedLength(minutes: number): number {
+  return clamp(minutes, LIMITS.stepMinutes.min, LIMITS.stepMinutes.max);
 }

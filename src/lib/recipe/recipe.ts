@@ -14,16 +14,18 @@ export function leewayOf({ shortestMin, longestMin }: Partial<Leeway>): Leeway |
   return { shortestMin, longestMin };
 }
 
+export function widenedTo({ shortestMin, longestMin }: Leeway, durationMin: number): Leeway {
+  return {
+    shortestMin: Math.min(shortestMin, durationMin),
+    longestMin: Math.max(longestMin, durationMin),
+  };
+}
+
 /** A step at another length, with its leeway widened if it has to be. */
 export function withLength({ unfittedMin, ...step }: Step, durationMin: number): Step {
   const leeway = leewayOf(step);
   if (!leeway) return { ...step, durationMin };
-  return {
-    ...step,
-    durationMin,
-    shortestMin: Math.min(leeway.shortestMin, durationMin),
-    longestMin: Math.max(leeway.longestMin, durationMin),
-  };
+  return { ...step, durationMin, ...widenedTo(leeway, durationMin) };
 }
 
 export function contentOf({ id, createdAt, updatedAt, ...content }: Recipe): RecipeContent {
